@@ -1,0 +1,15 @@
+import {Column, Entity, ForeignKey, PrimaryColumn} from 'typeorm';
+import Session from './Session';
+
+@Entity('matches')
+export default class Match {
+    @PrimaryColumn('uuid')
+    @ForeignKey(() => Session, {onDelete: 'CASCADE'})
+    sessionId!: string;
+
+    @PrimaryColumn('text')
+    restaurantId!: string;
+
+    @Column('timestamptz')
+    matchedAt!: Date;
+}

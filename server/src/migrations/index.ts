@@ -1,0 +1,3 @@
+import CreateTables from './1799360100000-CreateTables';
+
+export const migrations = [CreateTables];

@@ -1,0 +1,27 @@
+import type {NotificationData, UserEvent} from '@noshnod/contract';
+import type {Logger} from 'pino';
+import type {DataSource} from 'typeorm';
+import type {Clock} from '../utils/clock';
+import type {Settings} from '../utils/settings';
+
+/** The open sockets of every server on this database. */
+export interface Connections {
+    /** With `deviceTokens`, only the sockets that named one of them hear it. */
+    tell(userIds: readonly string[], event: UserEvent, deviceTokens?: readonly string[]): void;
+    /** Closes the sockets that these sign-ins opened. */
+    disconnect(signInIds: readonly string[]): void;
+}
+
+export interface PushSender {
+    send(userId: string, title: string, body: string, data: NotificationData): Promise<void>;
+}
+
+/** What `startServer` builds once and hands to every service. */
+export interface Context {
+    db: DataSource;
+    settings: Settings;
+    clock: Clock;
+    log: Logger;
+    connections: Connections;
+    pushSender: PushSender;
+}

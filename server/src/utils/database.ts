@@ -1,0 +1,49 @@
+import {DataSource} from 'typeorm';
+import {entities} from '../entities';
+import {migrations} from '../migrations';
+import OperatorError from './OperatorError';
+
+export function describeDatabase(url: string): DataSource {
+    return new DataSource({
+        type: 'postgres',
+        url,
+        entities,
+        migrations,
+        // Selects gen_random_uuid(), which PostgreSQL has built in. Migrations install the extensions that we need.
+        uuidExtension: 'pgcrypto',
+        installExtensions: false,
+        connectTimeoutMS: 10_000,
+        applicationName: 'noshnod',
+    });
+}
+
+export async function connect(db: DataSource, url: string): Promise<DataSource> {
+    try {
+        return await db.initialize();
+    } catch (error) {
+        const {message, code} = error as NodeJS.ErrnoException;
+        throw new OperatorError(
+            `Cannot use PostgreSQL at ${new URL(url).host} (${message || code}): start it, or set DATABASE_URL to its address.`,
+        );
+    }
+}
+
+/** Runs `work` while no other process runs work of the same name on this database. */
+export async function exclusively<Result>(db: DataSource, name: string, work: () => Promise<Result>): Promise<Result> {
+    return db.transaction(async holder => {
+        await holder.query('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
+        return work();
+    });
+}
+
+/** Connects, and brings the schema up to date. */
+export async function openDatabase(url: string): Promise<DataSource> {
+    const db = await connect(describeDatabase(url), url);
+    try {
+        await exclusively(db, 'migrations', () => db.runMigrations());
+    } catch (error) {
+        await db.destroy();
+        throw error;
+    }
+    return db;
+}
