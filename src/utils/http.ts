@@ -1,0 +1,3 @@
+import type {Http} from '../definitions/Device';
+
+export const http: Http = (url, request) => fetch(url, request);
