@@ -19,6 +19,7 @@ export const passwordSchema = z
 
 export const displayNameSchema = requiredText(limits.displayNameLength, 'Enter your name.');
 export const credentialsSchema = z.object({email: emailSchema, password: passwordSchema});
+export type Credentials = z.infer<typeof credentialsSchema>;
 
 export const unitsSchema = z.enum(['km', 'mi']);
 export type Units = z.infer<typeof unitsSchema>;

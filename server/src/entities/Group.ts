@@ -1,7 +1,11 @@
-import {Column, Entity, ForeignKey, PrimaryGeneratedColumn} from 'typeorm';
+import {INVITE_CODE_LENGTH, limits} from '@noshnod/contract';
+import {Check, Column, Entity, ForeignKey, PrimaryGeneratedColumn} from 'typeorm';
+import {hasLength} from '../utils/checks';
 import User from './User';
 
 @Entity('groups')
+@Check(hasLength('name', 1, limits.groupNameLength))
+@Check(hasLength('inviteCode', INVITE_CODE_LENGTH, INVITE_CODE_LENGTH))
 export default class Group {
     @PrimaryGeneratedColumn('uuid')
     id!: string;

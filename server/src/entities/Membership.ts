@@ -1,8 +1,12 @@
-import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
+import {memberSchema} from '@noshnod/contract';
+import {Check, Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
+import {isOneOf} from '../utils/checks';
 import Group from './Group';
 import User from './User';
 
 @Entity('memberships')
+@Index('one_owner_per_group', ['groupId'], {unique: true, where: `role = 'owner'`})
+@Check(isOneOf('role', memberSchema.shape.role.options))
 export default class Membership {
     @PrimaryColumn('uuid')
     @ForeignKey(() => Group, {onDelete: 'CASCADE'})

@@ -1,15 +1,24 @@
-import type {Units} from '@noshnod/contract';
-import {Column, Entity, PrimaryGeneratedColumn} from 'typeorm';
+import {limits, unitsSchema, type Units} from '@noshnod/contract';
+import {Check, Column, Entity, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {hasLength, isOneOf} from '../utils/checks';
 
 @Entity('users')
+// A social account may share its email with others, since accounts are never merged by email.
+@Index(['email'], {unique: true, where: '"passwordHash" IS NOT NULL'})
+// Being partial, this is no key to PostgreSQL, so erasing it does not hold up writes that refer to the user.
+@Index(['authSubject'], {unique: true, where: '"authSubject" IS NOT NULL'})
+@Check(hasLength('email', 1, limits.emailLength))
+@Check(hasLength('displayName', 1, limits.displayNameLength))
+@Check(isOneOf('units', unitsSchema.options))
 export default class User {
     @PrimaryGeneratedColumn('uuid')
     id!: string;
 
     /** A social identity: its issuer and subject. */
-    @Column('text', {nullable: true, unique: true})
+    @Column('text', {nullable: true})
     authSubject!: string | null;
 
+    @Index()
     @Column('text', {nullable: true})
     email!: string | null;
 

@@ -1,6 +1,8 @@
-import {errors, jwtVerify} from 'jose';
-import Refusal from '../../utils/Refusal';
+import SignIn from '../../entities/SignIn';
+import User from '../../entities/User';
 import type {Context} from '../Context';
+import {verifyAccessToken} from './accessTokens';
+import {requireGoodStanding, signedOut} from './standing';
 
 export interface Caller {
     userId: string;
@@ -9,18 +11,19 @@ export interface Caller {
     expiresAt: Date;
 }
 
-export async function authenticate({settings, clock}: Context, accessToken: string): Promise<Caller> {
-    try {
-        const {payload} = await jwtVerify<{sub: string; sid: string; exp: number}>(
-            accessToken,
-            Buffer.from(settings.JWT_SECRET),
-            {
-                algorithms: ['HS256'],
-                currentDate: clock.now(),
-            },
-        );
-        return {userId: payload.sub, signInId: payload.sid, expiresAt: new Date(payload.exp * 1000)};
-    } catch (error) {
-        throw error instanceof errors.JOSEError ? new Refusal('unauthorized', 'Sign in again.') : error;
+/** Asks the database as well as the token, so that signing out, suspension and deletion take effect at once. */
+export async function authenticate(context: Context, accessToken: string): Promise<Caller> {
+    const {sub: userId, sid: signInId, exp} = await verifyAccessToken(context, accessToken);
+    const standing = await context.db
+        .createQueryBuilder(SignIn, 'signIn')
+        .innerJoin(User, 'account', 'account.id = signIn.userId')
+        .select('account.deletedAt', 'deletedAt')
+        .addSelect('account.suspendedAt', 'suspendedAt')
+        .where({id: signInId})
+        .getRawOne<Pick<User, 'deletedAt' | 'suspendedAt'>>();
+    if (!standing) {
+        throw signedOut();
     }
+    requireGoodStanding(standing);
+    return {userId, signInId, expiresAt: new Date(exp * 1000)};
 }
