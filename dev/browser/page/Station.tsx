@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import {useStore} from 'zustand';
+import Icon from '../Icon';
+import Handoffs from './Handoffs';
+import NotificationList from './NotificationList';
+import {loadedPhones, removePhone} from './phoneList';
+import Switches from './Switches';
+import TestLogins from './TestLogins';
+
+type Props = {id: string};
+
+/** A phone, with its controls beside it. */
+export default function Station({id}: Props): ReactElement {
+    const phone = useStore(loadedPhones, phones => phones[id]);
+    const name = `Phone ${id}`;
+
+    return (
+        <section className="station" aria-label={name}>
+            <iframe
+                title={name}
+                src={`phone.html?id=${id}`}
+                onLoad={event => loadedPhones.setState({[id]: event.currentTarget.contentDocument?.defaultView?.phone})}
+            />
+            <div className="controls">
+                <div className="heading">
+                    <h2>{name}</h2>
+                    <button aria-label={`Remove ${name}`} title="Remove and erase" onClick={() => removePhone(id)}>
+                        <Icon name="times" />
+                    </button>
+                </div>
+                {phone && (
+                    <>
+                        <TestLogins phone={phone} />
+                        <Switches phone={phone} />
+                        <NotificationList phone={phone} />
+                        <Handoffs phone={phone} />
+                    </>
+                )}
+            </div>
+        </section>
+    );
+}

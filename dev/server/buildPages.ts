@@ -1,0 +1,30 @@
+import path from 'node:path';
+import type {BuildEnvironmentOptions, Rolldown} from 'vite';
+
+const configFile = path.join(__dirname, '../browser/vite.config.mts');
+
+async function runVite(options: BuildEnvironmentOptions): Promise<unknown> {
+    // Vite's way to ask for React's development build, which prints its warnings.
+    process.env.NODE_ENV = 'development';
+    const {build} = await import('vite');
+    return build({configFile, mode: 'development', build: options});
+}
+
+/** Builds the page of phones and the browser phone into `outDir`. */
+export async function buildPages(outDir: string): Promise<void> {
+    await runVite({outDir});
+}
+
+/** Builds, and builds again after every edit. Vite prints the error of a build that fails. */
+export async function watchPages(outDir: string, onBuilt: () => void): Promise<Rolldown.RolldownWatcher> {
+    const watcher = (await runVite({outDir, watch: {}, sourcemap: true})) as Rolldown.RolldownWatcher;
+    return new Promise(resolve => {
+        watcher.on('event', ({code}) => {
+            if (code === 'BUNDLE_END') {
+                onBuilt();
+            } else if (code === 'END') {
+                resolve(watcher);
+            }
+        });
+    });
+}

@@ -1,0 +1,1 @@
+export const TEST_NAMES: readonly string[] = ['Ada', 'Ben', 'Cleo', 'Dara'];
