@@ -1,0 +1,22 @@
+import which from 'which';
+
+const USUAL_NAMES = [
+    'chromium',
+    'chromium-browser',
+    'google-chrome',
+    '/Applications/Chromium.app/Contents/MacOS/Chromium',
+    '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
+
+const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;
+
+export const launchOptions = {
+    executablePath: names.map(name => which.sync(name, {nothrow: true})).find(Boolean),
+    args: [
+        '--disable-background-networking',
+        '--disable-gpu',
+        '--no-proxy-server',
+        // No test reaches beyond this computer.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+    ],
+};
