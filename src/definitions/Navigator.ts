@@ -4,11 +4,13 @@ import type {Destination, ScreenName} from './Screens';
 
 export type TabName = 'Home' | 'History' | 'Friends' | 'Settings';
 
+/** The Font Awesome 5 icons that `assets/icons` holds as images, which native bars need. */
+export type BarIcon = 'home' | 'history' | 'user-friends' | 'cog' | 'plus' | 'user-plus' | 'users' | 'ellipsis-h';
+
 export interface Tab {
     name: TabName;
     screen: ScreenName;
-    /** A solid Font Awesome 5 icon. */
-    icon: string;
+    icon: BarIcon;
 }
 
 export interface ScreenHostProps {
@@ -27,7 +29,7 @@ export interface ScreenRegistration {
 export interface TopBar {
     title?: string;
     /** On the right. With an `icon`, the `label` is for screen readers. */
-    button?: {label: string; icon?: string} | null;
+    button?: {label: string; icon?: BarIcon} | null;
 }
 
 export interface BarColors {
