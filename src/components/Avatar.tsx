@@ -1,0 +1,40 @@
+import type {ReactElement} from 'react';
+import {Image, StyleSheet, View} from 'react-native';
+import {useDevice} from '../hooks/useScreenContext';
+import {radii} from '../styles/theme';
+import Text from './Text';
+
+interface Props {
+    person: {id: string; displayName: string | null; photoUrl: string | null};
+    size?: number;
+    /** A photo that was picked, and is not saved yet. */
+    previewUri?: string;
+}
+
+// Dark enough for white initials, in both themes.
+const TINTS = ['#B4451F', '#96600B', '#9D3B63', '#6B4FA8', '#2A6A9B', '#1D6F75', '#7A5442', '#A8323E'];
+
+function initialsOf(name: string): string {
+    const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter);
+    return (first + (others.at(-1) ?? '')).toUpperCase();
+}
+
+// @rneui's Avatar needs StyleSheet.absoluteFillObject, which React Native no longer has.
+export default function Avatar({person, size = 40, previewUri}: Props): ReactElement {
+    const {serverUrl} = useDevice().settings;
+    const uri = previewUri ?? (person.photoUrl && serverUrl + person.photoUrl);
+    const backgroundColor = TINTS[parseInt(person.id.slice(-2), 16) % TINTS.length];
+    return (
+        <View aria-hidden style={[styles.circle, {width: size, height: size, backgroundColor}]}>
+            <Text allowFontScaling={false} style={[styles.initials, {fontSize: size * 0.4, lineHeight: size * 0.5}]}>
+                {initialsOf(person.displayName ?? '')}
+            </Text>
+            {!!uri && <Image source={{uri}} style={StyleSheet.absoluteFill} />}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    circle: {borderRadius: radii.round, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+    initials: {color: '#FFFFFF', fontWeight: '700'},
+});

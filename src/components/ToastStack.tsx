@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {SafeAreaView} from 'react-native-safe-area-context';
+import {useIsInFront} from '../hooks/useNavigation';
+import {useObserved} from '../hooks/useObserved';
+import {useApp} from '../hooks/useScreenContext';
+import {spacing} from '../styles/theme';
+import ToastCard from './ToastCard';
+
+/** Only the screen in front shows toasts, so those that arrive in the background wait for the user's return. */
+export default function ToastStack(): ReactElement | null {
+    const toasts = useObserved(useApp().toasts.shown);
+    const isInFront = useIsInFront();
+    if (!isInFront || toasts.length === 0) {
+        return null;
+    }
+    return (
+        <SafeAreaView edges={['top']} style={styles.stack}>
+            {toasts.map(toast => (
+                <ToastCard key={toast.id} toast={toast} />
+            ))}
+        </SafeAreaView>
+    );
+}
+
+const styles = StyleSheet.create({
+    // Low enough to leave a session's Deck, Matches and Chat tabs within reach.
+    stack: {
+        position: 'absolute',
+        top: 64,
+        left: spacing.md,
+        right: spacing.md,
+        gap: spacing.sm,
+        pointerEvents: 'box-none',
+    },
+});

@@ -1,0 +1,23 @@
+import type {ReactElement} from 'react';
+import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle} from 'react-native';
+
+interface Props extends Omit<PressableProps, 'style'> {
+    style?: StyleProp<ViewStyle>;
+}
+
+/** A button of any shape, which dims while pressed. */
+export default function Touchable({style, disabled, ...rest}: Props): ReactElement {
+    return (
+        <Pressable
+            role="button"
+            disabled={disabled}
+            style={({pressed}) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+            {...rest}
+        />
+    );
+}
+
+const styles = StyleSheet.create({
+    pressed: {opacity: 0.6},
+    disabled: {opacity: 0.45},
+});

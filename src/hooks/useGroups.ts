@@ -1,0 +1,18 @@
+import type {Group} from '@noshnod/contract';
+import {useApiQuery, type ApiQuery} from './useApi';
+
+// The socket tells of every change to a group, so opening a screen need not fetch them again.
+const KEPT_FRESH = {staleTime: Infinity};
+
+export function useGroups(): ApiQuery<Group[]> {
+    return useApiQuery('listGroups', {}, {...KEPT_FRESH, select: ({groups}) => groups});
+}
+
+/** Its data is null once the user is no longer in the group. */
+export function useGroup(groupId: string): ApiQuery<Group | null> {
+    return useApiQuery(
+        'listGroups',
+        {},
+        {...KEPT_FRESH, select: ({groups}) => groups.find(({id}) => id === groupId) ?? null},
+    );
+}

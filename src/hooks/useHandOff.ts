@@ -1,0 +1,20 @@
+import {useMemo} from 'react';
+import {useApp} from './useScreenContext';
+
+interface HandOff {
+    openLink(url: string): void;
+    share(message: string): void;
+}
+
+/** Passes something to another app, and says so when the phone cannot. */
+export function useHandOff(): HandOff {
+    const {device, toasts} = useApp();
+    return useMemo(() => {
+        const fail = (title: string, body: string) => () => toasts.show({tone: 'error', title, body});
+        return {
+            openLink: url =>
+                device.links.open(url).catch(fail("Couldn't open that", 'Check that this phone has an app for it.')),
+            share: message => device.share(message).catch(fail("Couldn't share", 'Try again.')),
+        };
+    }, [device, toasts]);
+}

@@ -1,0 +1,23 @@
+import ScreenHost from './components/ScreenHost';
+import type {Device} from './definitions/Device';
+import type {ScreenName} from './definitions/Screens';
+import {screens} from './screens';
+import createApp, {type App} from './services/createApp';
+import {barColors} from './styles/theme';
+
+export default function startApp(device: Device): App {
+    const app = createApp(device);
+    const {navigator, colorScheme} = device;
+    navigator.register(
+        (Object.keys(screens) as ScreenName[]).map(name => ({
+            name,
+            title: screens[name].title,
+            load: () => props => <ScreenHost app={app} screen={screens[name].load()} {...props} />,
+        })),
+    );
+    navigator.setColors(barColors(colorScheme.getState()));
+    colorScheme.subscribe(scheme => navigator.setColors(barColors(scheme)));
+    app.router.start();
+    void app.account.restore();
+    return app;
+}
