@@ -87,7 +87,6 @@ export const SYNONYMS: Record<string, string[]> = {
     uzbek: ['uzbeki'],
     waffle: ['waffles'],
     wings: ['chicken_wings'],
-    wine: ['wine_bar'],
     wrap: ['wraps'],
     yemeni: ['yemenese'],
 };
@@ -196,3 +195,9 @@ export const SUBCUISINES: Record<string, string[]> = {
     tea: ['bubble_tea', 'matcha'],
     vietnamese: ['banh_mi', 'pho'],
 };
+
+/** Common cuisines that neither table above names. */
+export const OTHER_CUISINES =
+    `afghan armenian australian austrian belgian canadian czech european french fusion georgian
+    gluten_free halal hawaiian hungarian irish jewish kosher pakistani poke polish portuguese romanian russian swiss
+    ukrainian vegan vegetarian`.split(/\s+/);

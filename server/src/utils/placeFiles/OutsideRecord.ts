@@ -1,10 +1,7 @@
+import type {Point} from '../../rules/geometry';
+
 /** Keys and values as OpenStreetMap names them. Every format is read into these. */
 export type Tags = Partial<Record<string, string>>;
-
-export interface Point {
-    lat: number;
-    lon: number;
-}
 
 /** One element, feature or row of a file. */
 export interface OutsideRecord {
@@ -14,8 +11,15 @@ export interface OutsideRecord {
     id?: string;
     point?: Point;
     tags: Tags;
-    /** Its file holds only some of the map's tags. */
+    /** It comes from the map, but its file may hold only some of its tags. */
     isExcerpt?: boolean;
+    /** What a table says beyond the map's tags. */
+    listing?: {
+        /** Set, if only to '', in someone's own list of places to eat. */
+        category?: string;
+        price?: string;
+        status?: string;
+    };
 }
 
 export interface UnreadableRecord {

@@ -1,0 +1,54 @@
+import readFiles from '../services/imports/readFiles';
+import storeFindings, {type ImportSummary} from '../services/imports/storeFindings';
+import callerPath from '../utils/callerPath';
+import {openDatabase} from '../utils/database';
+import {createDatabaseIfMissing, localDatabaseUrl} from '../utils/localDatabase';
+
+const PROGRESS_EVERY_MS = 2000;
+
+const count = (number: number): string => number.toLocaleString('en-US');
+
+function createProgressPrinter(): (fileName: string, fraction: number) => void {
+    let printedAt = 0;
+    return (fileName, fraction) => {
+        if (fraction === 0 || Date.now() - printedAt >= PROGRESS_EVERY_MS) {
+            console.log(`Reading ${fileName}…${fraction > 0 ? ` ${Math.floor(fraction * 100)}%` : ''}`);
+            printedAt = Date.now();
+        }
+    };
+}
+
+function printSummary({added, updated, unchanged, retired, retiredSamples, skipped}: ImportSummary): void {
+    const reasons = Object.entries(skipped).filter(([, number]) => number > 0);
+    const totals = {added, updated, unchanged, retired, skipped: reasons.reduce((sum, [, number]) => sum + number, 0)};
+    const list = (entries: [string, number][]): string =>
+        entries.map(([label, number]) => `${count(number)} ${label}`).join(', ');
+    console.log(`Done: ${list(Object.entries(totals))}.`);
+    if (reasons.length > 0) {
+        console.log(`Skipped: ${list(reasons)}.`);
+    }
+    if (retiredSamples > 0) {
+        console.log('The sample restaurants are retired, so decks now hold only real places.');
+    }
+}
+
+export default async function importRestaurants(
+    files: string[],
+    {replace = false}: {replace?: boolean},
+): Promise<void> {
+    const url = localDatabaseUrl();
+    if (!process.env.DATABASE_URL) {
+        await createDatabaseIfMissing(url);
+    }
+    const db = await openDatabase(url);
+    try {
+        const findings = await readFiles(files.map(callerPath), createProgressPrinter());
+        findings.problems.forEach(problem => console.log(`Skipped ${problem}.`));
+        console.log(
+            `Saving ${count(findings.places.length)} eateries and ${count(findings.neighborhoods.size)} neighborhoods…`,
+        );
+        printSummary(await storeFindings(db, findings, {replace}));
+    } finally {
+        await db.destroy();
+    }
+}

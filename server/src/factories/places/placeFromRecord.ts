@@ -1,0 +1,67 @@
+import {createHash} from 'node:crypto';
+import type {EateryKind} from '@noshnod/contract';
+import {isKnownCuisine} from '../../rules/cuisines';
+import type {Point} from '../../rules/geometry';
+import type {FoundPlace} from '../../rules/imports/Place';
+import {chainKeyOf, nameKey} from '../../rules/imports/placeNames';
+import type {OutsideRecord} from '../../utils/placeFiles/OutsideRecord';
+import {regionAt} from '../../utils/regions';
+import addressFromTags from './addressFromTags';
+import {cleanText} from './cleanText';
+import cuisinesFromText from './cuisinesFromText';
+import dietsFromTags from './dietsFromTags';
+import linkFromTags from './linkFromTags';
+import phoneFromTags from './phoneFromTags';
+
+/** What a record must have to become a place. */
+interface Essentials {
+    name: string;
+    kind: EateryKind;
+    point: Point;
+}
+
+/** The map's own precision, about a centimeter. */
+const roundDegrees = (degrees: number): number => Math.round(degrees * 1e7) / 1e7 + 0;
+
+function inventId({name, point}: Essentials): string {
+    const identity = [nameKey(name), point.lat.toFixed(5), point.lon.toFixed(5)].join();
+    return `place/${createHash('sha256').update(identity).digest('hex').slice(0, 16)}`;
+}
+
+function readPriceLevel(text = ''): number | null {
+    if (/^[1-4]([.,]0+)?$/.test(text)) {
+        return Number(text[0]);
+    }
+    return /^[$€£¥₹₩]{1,4}$/.test(text) ? text.length : null;
+}
+
+function readCuisine({tags, listing}: OutsideRecord, kind: EateryKind): string[] {
+    return tags.cuisine || kind !== 'restaurant'
+        ? cuisinesFromText(tags.cuisine)
+        : cuisinesFromText(listing?.category).filter(isKnownCuisine);
+}
+
+export default function placeFromRecord(record: OutsideRecord, essentials: Essentials): FoundPlace {
+    const {tags} = record;
+    const {name, kind, point} = essentials;
+    const {countryCode} = regionAt(point.lat, point.lon);
+    const cuisine = readCuisine(record, kind);
+    return {
+        id: record.id ?? inventId(essentials),
+        name,
+        chainKey: chainKeyOf(name),
+        kind,
+        lat: roundDegrees(point.lat),
+        lon: roundDegrees(point.lon),
+        cuisine,
+        diets: dietsFromTags(tags, cuisine),
+        priceLevel: readPriceLevel(record.listing?.price),
+        phone: phoneFromTags(tags, countryCode),
+        website: linkFromTags(tags, ['website', 'contact:website', 'url']),
+        menuUrl: linkFromTags(tags, ['website:menu', 'menu:url', 'contact:menu']),
+        openingHours: cleanText(tags.opening_hours?.replace(/;?\s*\n/g, '; ')),
+        address: addressFromTags(tags, countryCode),
+        brand: cleanText(tags.brand),
+        isExcerpt: record.isExcerpt ?? false,
+    };
+}

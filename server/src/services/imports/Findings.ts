@@ -1,0 +1,81 @@
+import {cleanText, MAX_TEXT_LENGTH} from '../../factories/places/cleanText';
+import {FORMER_AMENITY_KEYS, isClosedForGood} from '../../factories/places/isClosedForGood';
+import {kindFromRecord, kindNamed} from '../../factories/places/kindFromRecord';
+import placeFromRecord from '../../factories/places/placeFromRecord';
+import type {Point} from '../../rules/geometry';
+import type {FoundPlace} from '../../rules/imports/Place';
+import type {FileRecord, OutsideRecord} from '../../utils/placeFiles/OutsideRecord';
+import type {TagFilter} from '../../utils/placeFiles/pbf/Block';
+import type {PlaceNode} from '../places/saveNeighborhoods';
+
+export type SkipReason = 'not an eatery' | 'closed for good' | 'without a name' | 'unreadable' | 'duplicate';
+
+const AREA_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'borough', 'suburb', 'quarter', 'neighbourhood']);
+
+/** Lets a reader pass over whatever `Findings` would have no use for. */
+export const WANTED_TAGS: TagFilter = new Map([
+    ...['amenity', ...FORMER_AMENITY_KEYS].map(key => [key, (value: string) => Boolean(kindNamed(value))] as const),
+    ['place', value => AREA_KINDS.has(value)],
+]);
+
+// Programs write 0, 0 for an address that they could not find.
+const isOnEarth = ({lat, lon}: Point): boolean => Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Boolean(lat || lon);
+
+// An area's outline often repeats its node, and its middle may be far from where people would meet.
+const isPlaceNode = ({id = 'node/', tags}: OutsideRecord): boolean =>
+    id.startsWith('node/') && AREA_KINDS.has(tags.place ?? '') && !tags.amenity;
+
+/** Sorts the records of files into eateries, neighborhoods and the rest. */
+export default class Findings {
+    readonly places: FoundPlace[] = [];
+    readonly neighborhoods = new Map<string, PlaceNode>();
+    readonly closedIds: string[] = [];
+    readonly skipped: Partial<Record<SkipReason, number>> = {};
+    /** One sentence for each unreadable record. */
+    readonly problems: string[] = [];
+
+    add(record: FileRecord, fileName: string): void {
+        const problem = 'problem' in record ? record.problem : this.sort(record);
+        if (problem) {
+            this.skip('unreadable');
+            this.problems.push(`${fileName}, ${record.label}: ${problem}`);
+        }
+    }
+
+    /** Returns what is wrong with an eatery that cannot be used. */
+    private sort(record: OutsideRecord): string | undefined {
+        const {id, tags, point} = record;
+        const kind = kindFromRecord(record);
+        const givenName = tags.name || tags['name:en'] || '';
+        const name = cleanText(givenName);
+        if (isPlaceNode(record) && name && point && isOnEarth(point)) {
+            this.addNeighborhood(record, name, point);
+        } else if (isClosedForGood(record)) {
+            this.skip('closed for good');
+            this.closedIds.push(...(id ? [id] : []));
+        } else if (!kind) {
+            this.skip('not an eatery');
+        } else if (givenName.length > MAX_TEXT_LENGTH) {
+            return `its name is longer than ${MAX_TEXT_LENGTH} characters`;
+        } else if (!name) {
+            this.skip('without a name');
+        } else if (!point || !isOnEarth(point)) {
+            return point ? 'its position is not a latitude and longitude in degrees' : 'it has no position';
+        } else {
+            this.places.push(placeFromRecord(record, {name, kind, point}));
+        }
+        return undefined;
+    }
+
+    private addNeighborhood({id, tags}: OutsideRecord, name: string, point: Point): void {
+        const otherNames = [tags['name:en'], tags.alt_name, tags.short_name]
+            .flatMap(names => names?.split(';') ?? [])
+            .flatMap(other => cleanText(other) ?? []);
+        const nodeId = id ?? `${point.lat},${point.lon}`;
+        this.neighborhoods.set(nodeId, {id: nodeId, name, otherNames, kind: tags.place ?? '', ...point});
+    }
+
+    private skip(reason: SkipReason): void {
+        this.skipped[reason] = (this.skipped[reason] ?? 0) + 1;
+    }
+}
