@@ -3,7 +3,9 @@ import {createServer, type RequestListener} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {DestinationStream} from 'pino';
 import createHttpApp from './routes/createHttpApp';
+import {createProviderKeys} from './services/accounts/createProviderKeys';
 import type {Connections, Context, PushSender} from './services/Context';
+import {createLimiters} from './services/limits/createLimiters';
 import type {Clock} from './utils/clock';
 import {openDatabase} from './utils/database';
 import {createLogger} from './utils/logger';
@@ -30,7 +32,16 @@ export default async function startServer(options: ServerOptions): Promise<Runni
     const db = await openDatabase(settings.DATABASE_URL);
     const connections: Connections = {tell() {}, disconnect() {}};
     const log = createLogger(settings, options.logDestination);
-    const context = {db, settings, clock, log, connections, pushSender: options.createPushSender({db, connections})};
+    const context = {
+        db,
+        settings,
+        clock,
+        log,
+        connections,
+        pushSender: options.createPushSender({db, connections}),
+        limiters: createLimiters(db, settings),
+        providerKeys: createProviderKeys(),
+    };
     const api = createHttpApp(context);
     const http = createServer(options.surround?.(api, context) ?? api).listen(settings.PORT, settings.HOST);
     await once(http, 'listening');

@@ -7,6 +7,8 @@ import {hasLength, isOneOf} from '../utils/checks';
 @Index(['email'], {unique: true, where: '"passwordHash" IS NOT NULL'})
 // Being partial, this is no key to PostgreSQL, so erasing it does not hold up writes that refer to the user.
 @Index(['authSubject'], {unique: true, where: '"authSubject" IS NOT NULL'})
+@Index('users_by_name_start', {synchronize: false})
+@Index('users_by_name_part', {synchronize: false})
 @Check(hasLength('email', 1, limits.emailLength))
 @Check(hasLength('displayName', 1, limits.displayNameLength))
 @Check(isOneOf('units', unitsSchema.options))

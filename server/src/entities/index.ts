@@ -1,4 +1,6 @@
+import AreaName from './AreaName';
 import Block from './Block';
+import DatasetEdition from './DatasetEdition';
 import Device from './Device';
 import Friendship from './Friendship';
 import Group from './Group';
@@ -23,7 +25,9 @@ import Swipe from './Swipe';
 import User from './User';
 
 export const entities = [
+    AreaName,
     Block,
+    DatasetEdition,
     Device,
     Friendship,
     Group,

@@ -10,3 +10,7 @@ export function toPerson(user: Pick<User, 'id' | 'displayName' | 'photoUrl'>, bl
         photoUrl: blockedIds.has(user.id) ? null : user.photoUrl,
     };
 }
+
+export function byName(one: Person, other: Person): number {
+    return one.displayName.localeCompare(other.displayName, 'en') || one.id.localeCompare(other.id);
+}

@@ -2,6 +2,21 @@ import type {MigrationInterface, QueryRunner} from 'typeorm';
 
 export default class CreateTables1799360100000 implements MigrationInterface {
     async up(runner: QueryRunner): Promise<void> {
+        await runner.query(`CREATE TABLE "area_names" (
+            "key" text COLLATE "C" NOT NULL,
+            "label" text COLLATE "C" NOT NULL,
+            "isAlias" boolean NOT NULL,
+            "lat" double precision NOT NULL,
+            "lon" double precision NOT NULL,
+            "population" integer NOT NULL,
+            "stateId" text NOT NULL,
+            "town" text,
+            "nodeId" text,
+            CONSTRAINT "PK_c4e42d6bb2820743836c6b3b9ba" PRIMARY KEY ("key", "label")
+        )`);
+        await runner.query(
+            `CREATE INDEX "IDX_84a757ac5cd69b0e2fa3fc6d82" ON "area_names"  ("nodeId") WHERE "nodeId" IS NOT NULL`,
+        );
         await runner.query(`CREATE TABLE "users" (
             "id" uuid NOT NULL DEFAULT gen_random_uuid(),
             "authSubject" text,
@@ -34,6 +49,10 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             CONSTRAINT "PK_4abe7bad89347a663fc8f428d0d" PRIMARY KEY ("blockerId", "blockedId")
         )`);
         await runner.query(`CREATE INDEX "IDX_b87401da081a7153ec3bd1e6ab" ON "blocks"  ("blockedId")`);
+        await runner.query(`CREATE TABLE "dataset_edition" (
+            "id" uuid NOT NULL,
+            CONSTRAINT "PK_28496288d66fd691b0c12302e98" PRIMARY KEY ("id")
+        )`);
         await runner.query(`CREATE TABLE "sign_ins" (
             "id" uuid NOT NULL DEFAULT gen_random_uuid(),
             "userId" uuid NOT NULL,
@@ -99,6 +118,7 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "ratingCount" integer NOT NULL DEFAULT '0',
             "isSample" boolean NOT NULL DEFAULT false,
             "retired" boolean NOT NULL DEFAULT false,
+            CONSTRAINT "CHK_4a3681056d42a09216f09354f6" CHECK ("priceLevel" BETWEEN 1 AND 4),
             CONSTRAINT "PK_e2133a72eb1cc8f588f7b503e68" PRIMARY KEY ("id")
         )`);
         await runner.query(`CREATE TABLE "hidden_restaurants" (
@@ -202,6 +222,7 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "restaurantId" text NOT NULL,
             "stars" smallint NOT NULL,
             "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+            CONSTRAINT "CHK_e96e60da05ac31f78f56adcb30" CHECK (stars BETWEEN 1 AND 5),
             CONSTRAINT "PK_fcfd615865ad5e67bf9d2c6927e" PRIMARY KEY ("userId", "restaurantId")
         )`);
         await runner.query(`CREATE INDEX "IDX_4af3ac86baa03d9ef74f2c3a5c" ON "ratings"  ("restaurantId")`);
@@ -318,8 +339,10 @@ export default class CreateTables1799360100000 implements MigrationInterface {
     }
 
     async down(runner: QueryRunner): Promise<void> {
+        await runner.query('DROP TABLE "area_names" CASCADE');
         await runner.query('DROP TABLE "users" CASCADE');
         await runner.query('DROP TABLE "blocks" CASCADE');
+        await runner.query('DROP TABLE "dataset_edition" CASCADE');
         await runner.query('DROP TABLE "sign_ins" CASCADE');
         await runner.query('DROP TABLE "devices" CASCADE');
         await runner.query('DROP TABLE "friendships" CASCADE');

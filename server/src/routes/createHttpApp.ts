@@ -1,47 +1,36 @@
-import {errorStatuses, limits, routes, takesBody, type Route, type RouteName} from '@noshnod/contract';
-import express, {type ErrorRequestHandler, type Express} from 'express';
-import {authenticate} from '../services/accounts/authenticate';
+import express, {type Express} from 'express';
+import helmet from 'helmet';
 import type {Context} from '../services/Context';
-import {parseInput} from '../utils/parseInput';
+import {throttle} from '../services/limits/throttle';
+import {networkOf} from '../utils/networkOf';
 import Refusal from '../utils/Refusal';
-import {accountHandlers} from './accounts';
-import {groupHandlers} from './groups';
-import {historyHandlers} from './history';
-import {peopleHandlers} from './people';
-import {placeHandlers} from './places';
-import {sessionHandlers} from './sessions';
-
-type AnyHandler = (context: Context, input: unknown, caller: unknown) => Promise<unknown>;
-
-const handlers = {
-    ...accountHandlers,
-    ...peopleHandlers,
-    ...groupHandlers,
-    ...placeHandlers,
-    ...sessionHandlers,
-    ...historyHandlers,
-};
+import {createAppLinkRouter} from './appLinks';
+import {createApiRouter} from './http/createApiRouter';
+import {logRequests} from './http/logRequests';
+import {replyWithError} from './http/replyWithError';
+import {createPageRouter} from './pages/createPageRouter';
+import {createPhotoRouter} from './photos';
 
 export default function createHttpApp(context: Context): Express {
-    const app = express().use(express.json({limit: limits.bodyBytes}));
-    for (const [name, handle] of Object.entries(handlers) as [RouteName, AnyHandler][]) {
-        const route: Route = routes[name];
-        app[route.method.toLowerCase() as Lowercase<Route['method']>](route.path, async (request, response) => {
-            const token = request.get('authorization')?.replace(/^Bearer /i, '') ?? '';
-            const caller = route.isPublic ? {} : await authenticate(context, token);
-            const input = parseInput(route.input, {
-                ...(takesBody(route) ? request.body : request.query),
-                ...request.params,
-            });
-            response.json((await handle(context, input, {...caller, address: request.ip})) ?? {});
-        });
-    }
-    const replyWithError: ErrorRequestHandler = (error, _request, response, _next) => {
-        const refusal = error instanceof Refusal ? error : new Refusal('internal', 'Something went wrong. Try again.');
-        if (refusal !== error) {
-            context.log.error({err: error}, 'request failed');
-        }
-        response.status(errorStatuses[refusal.code]).json({error: refusal.problem});
-    };
-    return app.use(replyWithError);
+    const {settings, log} = context;
+    return express()
+        .set('trust proxy', settings.PROXY_HOPS)
+        .disable('etag')
+        .use(logRequests(log), helmet())
+        .use(async (request, response, next) => {
+            // A phone's own HTTP cache would keep an account's data after it has signed out.
+            response.set('Cache-Control', 'no-store');
+            await throttle(context, 'requestsByAddress', networkOf(request.ip));
+            next();
+        })
+        .use(
+            createApiRouter(context),
+            createPhotoRouter(context),
+            createPageRouter(settings),
+            createAppLinkRouter(settings),
+        )
+        .use(() => {
+            throw new Refusal('not_found', 'There is nothing at this address. Check it and try again.');
+        })
+        .use(replyWithError);
 }

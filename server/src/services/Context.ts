@@ -3,6 +3,8 @@ import type {Logger} from 'pino';
 import type {DataSource} from 'typeorm';
 import type {Clock} from '../utils/clock';
 import type {Settings} from '../utils/settings';
+import type {ProviderKeys} from './accounts/createProviderKeys';
+import type {Limiters} from './limits/createLimiters';
 
 /** The open sockets of every server on this database. */
 export interface Connections {
@@ -24,4 +26,6 @@ export interface Context {
     log: Logger;
     connections: Connections;
     pushSender: PushSender;
+    limiters: Limiters;
+    providerKeys: ProviderKeys;
 }

@@ -18,12 +18,20 @@ export async function requireMember(manager: EntityManager, groupId: string, use
  * group's members or a session's participants takes this lock first, and a session's lock second.
  */
 export async function lockGroup(manager: EntityManager, groupId: string, userId: string): Promise<Group> {
-    const group = await manager.findOne(Group, {where: {id: groupId}, lock: {mode: 'for_no_key_update'}});
+    const group = await lockGroupIfMember(manager, groupId, userId);
     if (!group) {
         throw noSuchGroup();
     }
-    await requireMember(manager, groupId, userId);
     return group;
+}
+
+export async function lockGroupIfMember(
+    manager: EntityManager,
+    groupId: string,
+    userId: string,
+): Promise<Group | null> {
+    const group = await manager.findOne(Group, {where: {id: groupId}, lock: {mode: 'for_no_key_update'}});
+    return group && (await manager.existsBy(Membership, {groupId, userId})) ? group : null;
 }
 
 /** Longest-standing first. */

@@ -61,8 +61,8 @@ export const settingsSchema = z.object({
     OPENID_PROVIDERS: z.string().transform(parseJson).pipe(z.array(providerSchema, 'must be a JSON list.')).default([]),
     OPERATOR_NAME: z.string().optional(),
     SUPPORT_CONTACT: z.string().optional(),
-    IOS_APP_IDS: commaList(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be a team id and a bundle id, like ABCDE12345.com.noshnod.'),
-    ANDROID_PACKAGE: z.string().optional(),
+    IOS_APP_IDS: commaList(/^[A-Z\d]{10}\.[\w.-]+$/, 'must be a team id and a bundle id, like ABCDE12345.app.noshnod.'),
+    ANDROID_PACKAGE: z.string().default('app.noshnod'),
     ANDROID_CERT_FINGERPRINTS: commaList(
         /^([\dA-F]{2}:){31}[\dA-F]{2}$/,
         'must be a SHA-256 fingerprint, like 14:6D:…',

@@ -1,24 +1,22 @@
 import type {RouteInput, User as UserReply} from '@noshnod/contract';
-import Friendship from '../../entities/Friendship';
 import Membership from '../../entities/Membership';
 import User from '../../entities/User';
 import {toUserReply} from '../../factories/userReply';
-import {otherParty} from '../../rules/friendships';
 import {transact, type Transaction} from '../../utils/transact';
 import type {Context} from '../Context';
 import {announceGroupChange} from '../groups/announceGroupChange';
+import {announceToInvitees} from '../groups/invitations';
+import {announceToFriends} from '../people/announceToFriends';
 import {lockActingUser} from './standing';
 
 type Changes = RouteInput<'updateMe'> & Partial<Pick<User, 'photoUrl'>>;
 
 async function announceToOthers(context: Context, transaction: Transaction, userId: string): Promise<void> {
-    const {manager, afterCommit} = transaction;
-    for (const {groupId} of await manager.findBy(Membership, {userId})) {
+    for (const {groupId} of await transaction.manager.findBy(Membership, {userId})) {
         await announceGroupChange(context, transaction, groupId);
     }
-    const friendships = await manager.findBy(Friendship, [{requesterId: userId}, {addresseeId: userId}]);
-    const otherIds = friendships.map(friendship => otherParty(friendship, userId));
-    afterCommit(() => context.connections.tell(otherIds, {type: 'friends.changed'}));
+    await announceToFriends(context, transaction, userId);
+    await announceToInvitees(context, transaction, {inviterId: userId});
 }
 
 /** Changes an account that the transaction has locked, and tells every phone that shows it. */

@@ -28,6 +28,16 @@ export async function revokeSignIns(
     }
 }
 
+/** Closes an account's sockets, and leaves its sign-ins in place. */
+export async function closeSockets(
+    {connections}: Context,
+    {manager, afterCommit}: Transaction,
+    userId: string,
+): Promise<void> {
+    const signIns = await manager.findBy(SignIn, {userId});
+    afterCommit(() => connections.disconnect(signIns.map(({id}) => id)));
+}
+
 /** Signs a phone in to an account that the transaction has locked. */
 export async function openSignIn(context: Context, transaction: Transaction, user: User): Promise<Grant> {
     const {manager} = transaction;

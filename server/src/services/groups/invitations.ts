@@ -13,6 +13,7 @@ import type {Context} from '../Context';
 import {caps} from '../limits/caps';
 import {between} from '../people/pairs';
 
+type Which = FindOptionsWhere<Invitation> | FindOptionsWhere<Invitation>[];
 type InvitationRow = Omit<InvitationReply, 'inviter' | 'createdAt'> &
     Pick<User, 'id' | 'displayName' | 'photoUrl'> &
     Pick<Invitation, 'createdAt'>;
@@ -76,22 +77,18 @@ export async function listInvitations({db}: Context, inviteeId: string): Promise
     }));
 }
 
-export async function withdrawInvitations(
+export async function announceToInvitees(
     {connections}: Context,
     {manager, afterCommit}: Transaction,
-    which: FindOptionsWhere<Invitation> | FindOptionsWhere<Invitation>[],
+    which: Which,
 ): Promise<void> {
-    const {raw} = await manager
-        .createQueryBuilder()
-        .delete()
-        .from(Invitation)
-        .where(which)
-        .returning(['inviteeId'])
-        .execute();
-    const inviteeIds = raw.map(({inviteeId}: Invitation) => inviteeId);
-    if (inviteeIds.length > 0) {
-        afterCommit(() => connections.tell(inviteeIds, {type: 'invitations.changed'}));
-    }
+    const inviteeIds = (await manager.findBy(Invitation, which)).map(({inviteeId}) => inviteeId);
+    afterCommit(() => connections.tell([...new Set(inviteeIds)], {type: 'invitations.changed'}));
+}
+
+export async function withdrawInvitations(context: Context, transaction: Transaction, which: Which): Promise<void> {
+    await announceToInvitees(context, transaction, which);
+    await transaction.manager.delete(Invitation, which);
 }
 
 export function declineInvitation(context: Context, inviteeId: string, groupId: string): Promise<void> {

@@ -15,6 +15,18 @@ export function between(userId: string, otherIds: string[]): FindOptionsWhere<Fr
     ];
 }
 
+export function involving(userId: string): FindOptionsWhere<Friendship>[] {
+    return [{requesterId: userId}, {addresseeId: userId}];
+}
+
+/** Selects a user's friendships, and the requests that they have sent and not taken back. */
+export function chosenBy(userId: string): FindOptionsWhere<Friendship>[] {
+    return [
+        {requesterId: userId, withdrawn: false},
+        {addresseeId: userId, status: 'accepted'},
+    ];
+}
+
 /** Locks two accounts, in id order, so that what they do to each other happens one thing at a time. */
 export async function lockPair(
     manager: EntityManager,
@@ -31,7 +43,8 @@ export async function lockPair(
     });
     const user = both.find(({id}) => id === userId);
     const other = both.find(({id}) => id === otherId);
-    if (!user || !other || other.deletedAt) {
+    // An account without a name is deleted, or has not met anyone yet.
+    if (!user || !other?.displayName) {
         throw noSuchPerson();
     }
     requireGoodStanding(user);
