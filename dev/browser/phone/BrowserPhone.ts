@@ -46,7 +46,11 @@ export default class BrowserPhone {
 
     async signIn(grant: Grant): Promise<void> {
         this.openApp();
-        await this.app!.account.accept(grant);
+        const {account} = this.app!;
+        if (account.state.getState().status === 'restoring') {
+            await new Promise(resolve => account.state.subscribe(resolve));
+        }
+        await account.accept(grant);
     }
 
     openLink(url: string): void {
