@@ -1,5 +1,5 @@
 // Makes both release bundles the way Gradle and Xcode do, without needing either.
-const {execFileSync} = require('node:child_process');
+const {spawnSync} = require('node:child_process');
 const {mkdirSync, readFileSync, statSync} = require('node:fs');
 const {dirname, join, relative} = require('node:path');
 
@@ -7,7 +7,18 @@ const NOT_FOR_PHONES = /^(dev|server|bench|scripts|__tests__)[\\/]/;
 const HERMESC = {darwin: 'osx-bin/hermesc', linux: 'linux64-bin/hermesc', win32: 'win64-bin/hermesc.exe'};
 
 const inPackage = (name, ...path) => join(dirname(require.resolve(`${name}/package.json`)), ...path);
-const run = (program, ...args) => execFileSync(program, args, {stdio: 'inherit'});
+
+function fail(message) {
+    console.error(message);
+    process.exit(1);
+}
+
+function run(program, ...args) {
+    const {status, error} = spawnSync(program, args, {stdio: 'inherit'});
+    if (status !== 0) {
+        fail(error?.message ?? 'No bundle was made. Fix the error above and run this again.');
+    }
+}
 
 function bundle(platform) {
     const folder = `build/bundle/${platform}`;
@@ -31,8 +42,7 @@ function bundle(platform) {
     const {sources} = JSON.parse(readFileSync(`${script}.map`, 'utf8'));
     const strays = sources.map(source => relative('.', source)).filter(path => NOT_FOR_PHONES.test(path));
     if (strays.length > 0) {
-        console.error(`The ${platform} bundle holds code that must not ship. Stop importing ${strays.join(', ')}.`);
-        process.exit(1);
+        fail(`The ${platform} bundle holds code that must not ship. Stop importing ${strays.join(', ')}.`);
     }
 
     run(

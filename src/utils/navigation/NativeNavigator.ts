@@ -1,38 +1,34 @@
-import {type Layout, Navigation, type NavigationButtonPressedEvent, type Options} from 'react-native-navigation';
-import {createStore} from 'zustand/vanilla';
+import {type Layout, Navigation, type Options} from 'react-native-navigation';
 import type {BarColors, Navigator, ScreenRegistration, Tab, TabName, TopBar} from '../../definitions/Navigator';
 import type {Unsubscribe} from '../../definitions/Observed';
 import type {Destination} from '../../definitions/Screens';
 import {aloneLayout, modalLayout, pushedLayout, TAB_BAR_ID, tabBarLayout, tabLayout} from './layouts';
+import ModalCanceler from './ModalCanceler';
 import OpenScreens, {type OpenScreen} from './OpenScreens';
-import {
-    ACTION_BUTTON,
-    badgeText,
-    CANCEL_BUTTON,
-    colorOptions,
-    defaultOptions,
-    HARDWARE_BACK_BUTTON,
-    topBarOptions,
-} from './options';
+import {ACTION_BUTTON, badgeText, colorOptions, defaultOptions, topBarOptions} from './options';
 import {registerScreen} from './registerScreen';
 
 /** The navigator on react-native-navigation. A tab's stack has the tab's name as its id. */
 export default class NativeNavigator implements Navigator {
-    readonly visible = createStore<(Destination & {screenId: string}) | null>(() => null);
-
     private readonly screens = new OpenScreens();
+    private readonly canceler = new ModalCanceler(this.screens, screenId => this.close(screenId));
     private readonly buttonListeners = new Map<string, () => void>();
-    private readonly cancelListeners = new Map<string, () => void>();
     private readonly badges = new Map<TabName, number>();
     private colors: Options = {};
 
+    readonly visible = this.screens.front;
+
     constructor() {
+        const {screens} = this;
         const events = Navigation.events();
-        events.registerComponentDidAppearListener(({componentId}) => this.handleAppearance(componentId));
-        events.registerNavigationButtonPressedListener(event => this.handleButton(event));
-        events.registerModalAttemptedToDismissListener(({componentId: stackId}) =>
-            this.cancel(this.screens.inStack(stackId)[0]),
-        );
+        events.registerComponentDidAppearListener(({componentId}) => screens.selectTabOf(componentId));
+        events.registerScreenPoppedListener(({componentId: id}) => screens.remove([{id}]));
+        events.registerModalDismissedListener(({componentId: stackId}) => screens.remove(screens.inStack(stackId)));
+        events.registerNavigationButtonPressedListener(({componentId, buttonId}) => {
+            if (buttonId === ACTION_BUTTON) {
+                this.buttonListeners.get(componentId)?.();
+            }
+        });
     }
 
     register(screens: ScreenRegistration[]): void {
@@ -51,12 +47,12 @@ export default class NativeNavigator implements Navigator {
     }
 
     showAlone(destination: Destination): Promise<void> {
-        return this.replaceRoot(() => aloneLayout(this.screens.addInNewStack('alone', destination)));
+        return this.replaceRoot(() => aloneLayout(this.screens.addInNewStack('root', destination)));
     }
 
     showTabs(tabs: readonly Tab[]): Promise<void> {
         const openTab = (tab: Tab): Layout => {
-            const first = this.screens.add({id: tab.name, kind: 'tab'}, {name: tab.screen, params: {}} as Destination);
+            const first = this.screens.add({id: tab.name, kind: 'root'}, {name: tab.screen, params: {}} as Destination);
             return tabLayout(first, tab, this.badges.get(tab.name));
         };
         return this.replaceRoot(() => tabBarLayout(tabs.map(openTab)));
@@ -97,7 +93,7 @@ export default class NativeNavigator implements Navigator {
         const below = stack[position - 1];
         if (below) {
             this.screens.remove(stack.slice(position));
-            void (screen === stack.at(-1) ? Navigation.pop(screenId) : Navigation.popTo(below.id));
+            void Navigation.popTo(below.id);
         } else if (screen.stack.kind === 'modal') {
             this.screens.remove(stack);
             void Navigation.dismissModal(screenId);
@@ -116,12 +112,7 @@ export default class NativeNavigator implements Navigator {
     }
 
     interceptCancel(screenId: string, listener: () => void): Unsubscribe {
-        this.cancelListeners.set(screenId, listener);
-        this.allowSwipeDown(screenId, false);
-        return () => {
-            this.cancelListeners.delete(screenId);
-            this.allowSwipeDown(screenId, true);
-        };
+        return this.canceler.intercept(screenId, listener);
     }
 
     setTabBadge(tab: TabName, count: number): void {
@@ -135,7 +126,6 @@ export default class NativeNavigator implements Navigator {
         // iOS would leave a modal standing over the new root.
         void this.dismissModals({isAnimated: false});
         this.screens.remove(this.screens.all);
-        this.visible.setState(null);
         // Android keeps defaults with the activity, which may be new.
         Navigation.setDefaultOptions(defaultOptions(this.colors));
         await Navigation.setRoot({root: openRoot()});
@@ -160,35 +150,5 @@ export default class NativeNavigator implements Navigator {
         const screen = this.screens.add(below.stack, destination);
         await Navigation.push(below.id, pushedLayout(screen, transition));
         return screen;
-    }
-
-    /** iOS reports a swipe that is not allowed as an attempt to dismiss. */
-    private allowSwipeDown(screenId: string, swipeToDismiss: boolean): void {
-        const stack = this.screens.find(screenId)?.stack;
-        if (stack?.kind === 'modal') {
-            Navigation.mergeOptions(stack.id, {modal: {swipeToDismiss}});
-        }
-    }
-
-    private cancel(screen: OpenScreen | undefined): void {
-        if (screen) {
-            const handle = this.cancelListeners.get(screen.id) ?? (() => this.close(screen.id));
-            handle();
-        }
-    }
-
-    private handleButton({componentId, buttonId}: NavigationButtonPressedEvent): void {
-        if (buttonId === ACTION_BUTTON) {
-            this.buttonListeners.get(componentId)?.();
-        } else if (buttonId === CANCEL_BUTTON || buttonId === HARDWARE_BACK_BUTTON) {
-            this.cancel(this.screens.find(componentId));
-        }
-    }
-
-    private handleAppearance(screenId: string): void {
-        const screen = this.screens.find(screenId);
-        if (screen) {
-            this.visible.setState({...screen.destination, screenId}, true);
-        }
     }
 }

@@ -4,7 +4,7 @@ import type {ScreenRegistration} from '../../definitions/Navigator';
 
 type Props = {componentId: string; params: object};
 
-/** `onClosed` hears of every way that a screen can go, the system's own gestures included. */
+/** `onClosed` also hears of screens that go without an event, as when iOS's back menu skips several. */
 export function registerScreen({name, title, load}: ScreenRegistration, onClosed: (screenId: string) => void): void {
     Navigation.registerComponent(name, () => {
         const Host = load();
