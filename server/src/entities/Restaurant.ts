@@ -1,7 +1,10 @@
 import type {Diet, EateryKind} from '@noshnod/contract';
-import {Column, Entity, PrimaryColumn} from 'typeorm';
+import {Check, Column, Entity, Index, PrimaryColumn} from 'typeorm';
 
 @Entity('restaurants')
+@Check('"priceLevel" BETWEEN 1 AND 4')
+@Index('restaurants_by_position', {synchronize: false})
+@Index('rated_restaurants_by_position', {synchronize: false})
 export default class Restaurant {
     /** The source's id, such as `node/123`. */
     @PrimaryColumn('text')

@@ -139,12 +139,14 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "id" uuid NOT NULL DEFAULT gen_random_uuid(),
             "groupId" uuid NOT NULL,
             "hostId" uuid NOT NULL,
+            "authorId" uuid NOT NULL,
+            "erasesAtEnd" boolean NOT NULL DEFAULT false,
             "status" text NOT NULL,
             "version" integer NOT NULL DEFAULT '0',
             "areaKind" text NOT NULL,
             "areaLabel" text NOT NULL,
-            "centerLat" double precision NOT NULL,
-            "centerLon" double precision NOT NULL,
+            "centerLat" double precision,
+            "centerLon" double precision,
             "timeZone" text NOT NULL,
             "radiusKm" smallint NOT NULL,
             "cuisines" text array NOT NULL,
@@ -159,12 +161,24 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "favoritesFirst" boolean NOT NULL,
             "mealType" text NOT NULL,
             "note" text,
+            "coverageGap" jsonb,
+            "deals" integer NOT NULL DEFAULT '0',
+            "joinRequestIds" uuid array NOT NULL DEFAULT '{}',
+            "everMatchedIds" text array NOT NULL DEFAULT '{}',
+            "lastMessageId" integer NOT NULL DEFAULT '0',
             "decidedRestaurantId" text,
             "decidedAt" TIMESTAMP WITH TIME ZONE,
+            "decisionDrawn" boolean NOT NULL DEFAULT false,
             "startedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+            "hostActiveAt" TIMESTAMP WITH TIME ZONE NOT NULL,
+            "endsAt" TIMESTAMP WITH TIME ZONE NOT NULL,
             "endedAt" TIMESTAMP WITH TIME ZONE,
+            CONSTRAINT "CHK_82d566ad8df1a86d24c26e6f5a" CHECK (char_length("note") BETWEEN 1 AND 140),
+            CONSTRAINT "CHK_015ad5db04c893bcc2d5380b53" CHECK ("status" IN ('setup', 'active', 'ended')),
             CONSTRAINT "PK_3238ef96f18b355b671619111bc" PRIMARY KEY ("id")
         )`);
+        await runner.query(`CREATE INDEX "IDX_d7acf9f2d133ea4c568b064d74" ON "sessions"  ("authorId")`);
+        await runner.query(`CREATE INDEX "IDX_6a0c4f5b8f1ef9c3bd9acb9e14" ON "sessions"  ("id") WHERE "erasesAtEnd"`);
         await runner.query(`CREATE INDEX "IDX_91cae6fe98c4a153df4fb5a3df" ON "sessions"  ("groupId", "startedAt")`);
         await runner.query(
             `CREATE UNIQUE INDEX "one_active_session_per_group" ON "sessions"  ("groupId") WHERE status = 'active'`,
@@ -195,6 +209,7 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "text" text NOT NULL,
             "sentAt" TIMESTAMP WITH TIME ZONE NOT NULL,
             CONSTRAINT "UQ_37be196ddc629099d5ce0a26f21" UNIQUE ("senderId", "sessionId", "clientId"),
+            CONSTRAINT "CHK_d081119f76737d904c74e66d79" CHECK (char_length("text") BETWEEN 1 AND 1000),
             CONSTRAINT "PK_21ec945c2229ff09cd9a30ce5fa" PRIMARY KEY ("sessionId", "id")
         )`);
         await runner.query(`CREATE TABLE "participants" (
@@ -202,6 +217,8 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "userId" uuid NOT NULL,
             "seniority" integer NOT NULL,
             "dropped" boolean NOT NULL DEFAULT false,
+            "hiddenIds" text array NOT NULL DEFAULT '{}',
+            "joinedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
             CONSTRAINT "PK_5602d1e284166acb5effeaffcf5" PRIMARY KEY ("sessionId", "userId")
         )`);
         await runner.query(`CREATE TABLE "photos" (
@@ -267,10 +284,14 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "sessionId" uuid NOT NULL,
             "userId" uuid NOT NULL,
             "clientId" text NOT NULL,
+            "position" smallint NOT NULL,
             "restaurantId" text NOT NULL,
             "decision" text NOT NULL,
+            "hide" boolean NOT NULL DEFAULT false,
             "createdAt" TIMESTAMP WITH TIME ZONE NOT NULL,
             "undone" boolean NOT NULL DEFAULT false,
+            "undoClientId" text,
+            CONSTRAINT "CHK_c4c73f032b54b8a6f7e9066baa" CHECK ("decision" IN ('like', 'pass')),
             CONSTRAINT "PK_56e7b17385f7232c8df9d607b57" PRIMARY KEY ("sessionId", "userId", "clientId")
         )`);
         await runner.query(

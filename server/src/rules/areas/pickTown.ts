@@ -1,0 +1,22 @@
+import type AreaName from '../../entities/AreaName';
+import {regionAt} from '../../utils/regions';
+import {greatCircleKm, type Point} from '../geometry';
+
+type Settlement = Pick<AreaName, 'lat' | 'lon' | 'population' | 'stateId'>;
+
+const SMALLEST_POPULATION = 500;
+
+/**
+ * The town that a point most likely lies in. The gazetteer has no borders, so a larger town is taken to reach further,
+ * though never into another country.
+ */
+export function pickTown<Town extends Settlement>(point: Point, nearby: readonly Town[]): Town | undefined {
+    const {countryCode} = regionAt(point.lat, point.lon);
+    const domestic = nearby.filter(({stateId}) => stateId.startsWith(`${countryCode}.`));
+    return (domestic.length > 0 ? domestic : nearby)
+        .map(town => ({
+            town,
+            remoteness: greatCircleKm(point, town) / Math.cbrt(Math.max(town.population, SMALLEST_POPULATION)),
+        }))
+        .sort((first, second) => first.remoteness - second.remoteness)[0]?.town;
+}

@@ -1,0 +1,85 @@
+import {parseHours, type Locality, type ParsedHours} from '../../utils/openingHours';
+import type {Interval} from './intervals';
+
+export interface Hours {
+    open: Interval[];
+    /** When the text does not say either way, as after `17:00+` or with "by appointment". */
+    uncertain: Interval[];
+}
+
+const MINUTE = 60_000;
+const DAY = 24 * 60 * MINUTE;
+
+// These match the library's tidied text, where rules are parted by "; " or ", " and list items by ",".
+const TIME_SPAN = /(\d\d:\d\d)-(\d\d:\d\d)\+?/g;
+const NEEDS_LOCALITY = /[PS]H|dawn|sunrise|sunset|dusk/;
+
+function withoutHolidays(text: string, kind: 'PH' | 'SH'): string {
+    return text
+        .replace(new RegExp(`,${kind}|${kind},(?! )`, 'g'), '')
+        .split(/(?=[;,] )/)
+        .filter(rule => !rule.includes(kind))
+        .join('')
+        .replace(/^[;,] /, '');
+}
+
+function toMilliseconds(time: string): number {
+    return (Number(time.slice(0, 2)) * 60 + Number(time.slice(3))) * MINUTE;
+}
+
+/** How long a span runs past midnight: two hours for both `11:00-02:00` and `11:00-26:00`. */
+function overrunOf(opens: string, closes: string): number {
+    return closes <= opens ? toMilliseconds(closes) : Math.max(0, toMilliseconds(closes) - DAY);
+}
+
+/** Where the library does not know the school or public holidays, the regular hours stand. */
+function parseLocally(text: string, locality: Locality): ParsedHours | null {
+    const inTermTime = withoutHolidays(text, 'SH');
+    return (
+        parseHours(text, locality) ??
+        parseHours(inTermTime, locality) ??
+        parseHours(withoutHolidays(inTermTime, 'PH'), locality)
+    );
+}
+
+function listIntervals(written: ParsedHours, untilMidnight: ParsedHours, [from, until]: Interval): Hours {
+    const hours: Hours = {open: [], uncertain: []};
+    for (const [start, end, isUncertain] of untilMidnight.getOpenIntervals(new Date(from), new Date(until))) {
+        const intervals = isUncertain ? hours.uncertain : hours.open;
+        intervals.push([start.getTime(), end.getTime()]);
+
+        // The small hours belong to whichever rule kept the place open until midnight.
+        const firstMidnight = (Math.floor(start.getTime() / DAY) + 1) * DAY;
+        for (let midnight = firstMidnight; midnight <= end.getTime(); midnight += DAY) {
+            const rule = untilMidnight.getMatchingRule(new Date(midnight - MINUTE));
+            for (const [, opens = '', closes = ''] of written.prettifyValue({rule_index: rule}).matchAll(TIME_SPAN)) {
+                intervals.push([midnight, midnight + overrunOf(opens, closes)]);
+            }
+        }
+    }
+    return hours;
+}
+
+/**
+ * Reads OpenStreetMap's `opening_hours` between two midnights, or gives null. Every time here is a wall clock's,
+ * written as if it were UTC. The intervals come in no order, and may overlap.
+ */
+export function readHours(text: string, locality: Locality, days: Interval): Hours | null {
+    const written = parseHours(text);
+    if (!written) {
+        return null;
+    }
+    try {
+        // The library lets Saturday's rule erase the end of Friday night, so it is shown nothing past midnight.
+        const tidied = written.prettifyValue();
+        const clipped = tidied.replace(TIME_SPAN, (_, opens: string, closes: string) =>
+            overrunOf(opens, closes) ? `${opens}-24:00` : `${opens}-${closes}`,
+        );
+        const isPlain = clipped === tidied && !NEEDS_LOCALITY.test(tidied);
+        const untilMidnight = isPlain ? written : parseLocally(clipped, locality);
+        return untilMidnight && listIntervals(written, untilMidnight, days);
+    } catch {
+        // Some text parses and then fails on certain dates.
+        return null;
+    }
+}
