@@ -3,6 +3,7 @@ import {EventEmitter} from 'node:events';
 import {mkdtempSync, rmSync} from 'node:fs';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import loadBundledData from '../server/src/services/loadBundledData';
 import startServer from '../server/src/startServer';
 import {systemClock} from '../server/src/utils/clock';
 import {createDatabaseIfMissing, localDatabaseUrl} from '../server/src/utils/localDatabase';
@@ -11,7 +12,6 @@ import {readSettings} from '../server/src/utils/settings';
 import PushRecorder from './PushRecorder';
 import {watchPages} from './server/buildPages';
 import freePort from './server/freePort';
-import loadBundledData from './server/loadBundledData';
 import {describeLocalProvider} from './server/openIdProvider';
 import withDevRoutes from './server/withDevRoutes';
 

@@ -1,11 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import freePort from '../../../dev/server/freePort';
-import loadBundledData from '../../../dev/server/loadBundledData';
 import {describeLocalProvider} from '../../../dev/server/openIdProvider';
 import {grantTestLogin} from '../../../dev/server/testLogins';
 import withDevRoutes from '../../../dev/server/withDevRoutes';
 import {createThrowawayDatabase} from '../../../dev/throwawayDatabase';
 import {grantSignIn} from '../../../server/src/services/accounts/signIns';
+import loadBundledData from '../../../server/src/services/loadBundledData';
 import {testEnvironment} from '../../support/testEnvironment';
 import {startTestServer} from '../../support/testServer';
 

@@ -2,7 +2,7 @@ import {createStore} from 'zustand/vanilla';
 import type {BarColors, Navigator, ScreenRegistration, Tab, TabName, TopBar} from '../../../src/definitions/Navigator';
 import type {Unsubscribe} from '../../../src/definitions/Observed';
 import type {Destination, ScreenName} from '../../../src/definitions/Screens';
-import {frontScreen, withClosed, withPushed, type Layout, type OpenScreen} from './layout';
+import {frontScreen, frontStack, withClosed, withPushed, type Layout, type OpenScreen} from './layout';
 
 interface Bars {
     colors?: BarColors;
@@ -61,6 +61,11 @@ export default class BrowserNavigator implements Navigator {
     }
 
     showModal(destination: Destination): void {
+        const front = frontStack(this.layout.getState());
+        const isDoubleTap = front?.isModal && front.screens.at(-1)?.name === destination.name;
+        if (isDoubleTap) {
+            return;
+        }
         this.layout.setState(({stacks}) => ({stacks: [...stacks, {isModal: true, screens: [this.open(destination)]}]}));
     }
 

@@ -24,11 +24,10 @@ export function frontScreen(layout: Layout): OpenScreen | null {
     return frontStack(layout)?.screens.at(-1) ?? null;
 }
 
+/** Only the top of a stack can be pushed on, so a double tap opens one screen. */
 export function withPushed(stacks: Stack[], ontoScreenId: string, screen: OpenScreen): Stack[] {
     return stacks.map(stack =>
-        stack.screens.some(({screenId}) => screenId === ontoScreenId)
-            ? {...stack, screens: [...stack.screens, screen]}
-            : stack,
+        stack.screens.at(-1)?.screenId === ontoScreenId ? {...stack, screens: [...stack.screens, screen]} : stack,
     );
 }
 
