@@ -9,11 +9,12 @@ export const bookmarksSchema = z.object({
     /** The card on top and the one beneath it, once the user has seen them. */
     pinnedIds: z.array(z.string()),
     lastReadMessageId: countSchema,
+    messageDraft: z.string(),
     seenDecidedAt: instantSchema.nullable(),
 });
 export type Bookmarks = z.infer<typeof bookmarksSchema>;
 
-export const NO_BOOKMARKS: Bookmarks = {pinnedIds: [], lastReadMessageId: 0, seenDecidedAt: null};
+export const NO_BOOKMARKS: Bookmarks = {pinnedIds: [], lastReadMessageId: 0, messageDraft: '', seenDecidedAt: null};
 
 export interface UnsentMessage {
     clientId: string;

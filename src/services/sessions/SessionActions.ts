@@ -41,6 +41,10 @@ export default class SessionActions {
         }
     }
 
+    keepDraft(messageDraft: string): void {
+        this.replica.bookmark({messageDraft});
+    }
+
     sendMessage(text: string): Promise<void> {
         return this.outbox.add({type: 'chat.send', ...this.newAddress(), text: messageTextSchema.parse(text)});
     }

@@ -1,0 +1,73 @@
+import type {LegendListRef} from '@legendapp/list/react-native';
+import {useEffect, useMemo, useRef, type ReactElement} from 'react';
+import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
+import EmptyState from '../../components/EmptyState';
+import Footer from '../../components/Footer';
+import Text from '../../components/Text';
+import {chatLines} from '../../entities/chatLines';
+import type {SessionView} from '../../entities/SessionView';
+import {useIsInFront} from '../../hooks/useNavigation';
+import {useSessionActions} from '../../hooks/useSession';
+import Composer from './chat/Composer';
+import MessageList from './chat/MessageList';
+
+interface Props {
+    view: SessionView;
+    isShown: boolean;
+}
+
+export default function SessionsChat({view, isShown}: Props): ReactElement {
+    const {session, messages, unsentMessages, userId} = view;
+    const actions = useSessionActions(session.id);
+    const list = useRef<LegendListRef>(null);
+    const lines = useMemo(() => chatLines({messages, unsentMessages, userId}), [messages, unsentMessages, userId]);
+    const isOpen = session.status === 'active';
+    const isSeen = useIsInFront() && isShown;
+    useEffect(() => {
+        if (isSeen) {
+            actions.markChatRead();
+        }
+    }, [actions, isSeen, messages]);
+    useEffect(() => (isShown ? () => Keyboard.dismiss() : undefined), [isShown]);
+
+    return (
+        <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.panel}>
+            {lines.length > 0 ? (
+                <MessageList
+                    ref={list}
+                    sessionId={session.id}
+                    lines={lines}
+                    people={view.people}
+                    hasOlderMessages={view.hasOlderMessages}
+                />
+            ) : (
+                <ScrollView contentContainerStyle={styles.empty}>
+                    <EmptyState
+                        icon="comments"
+                        title={isOpen ? 'No messages yet' : 'No messages'}
+                        message={isOpen ? "Say what you're hungry for. Only this session's people see it." : undefined}
+                    />
+                </ScrollView>
+            )}
+            <Footer>
+                {isOpen ? (
+                    <Composer
+                        sessionId={session.id}
+                        storedDraft={view.messageDraft}
+                        onSent={() => list.current?.scrollToEnd()}
+                    />
+                ) : (
+                    <Text variant="caption" color="muted" centered>
+                        This session has ended, so its chat is read-only.
+                    </Text>
+                )}
+            </Footer>
+        </KeyboardAvoidingView>
+    );
+}
+
+const styles = StyleSheet.create({
+    panel: {flex: 1},
+    empty: {flexGrow: 1, justifyContent: 'center'},
+});
