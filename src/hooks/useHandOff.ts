@@ -3,6 +3,7 @@ import {useApp} from './useScreenContext';
 
 interface HandOff {
     openLink(url: string): void;
+    openSystemSettings(): void;
     share(message: string): void;
 }
 
@@ -14,6 +15,10 @@ export function useHandOff(): HandOff {
         return {
             openLink: url =>
                 device.links.open(url).catch(fail("Couldn't open that", 'Check that this phone has an app for it.')),
+            openSystemSettings: () =>
+                device.links
+                    .openSystemSettings()
+                    .catch(fail("Couldn't open settings", "Find Noshnod in your phone's Settings app.")),
             share: message => device.share(message).catch(fail("Couldn't share", 'Try again.')),
         };
     }, [device, toasts]);
