@@ -1,12 +1,43 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import NextPage from '../../components/NextPage';
+import PastSessionRow from '../../components/PastSessionRow';
+import type {ScreenParams} from '../../definitions/Screens';
+import {useNow} from '../../hooks/useConnection';
+import {useGroup} from '../../hooks/useGroups';
+import {useTitle} from '../../hooks/useNavigation';
+import {usePastSessions} from '../../hooks/usePastSessions';
 
-// UNBUILT
-export default function HistoryGroup(): ReactElement {
+type Props = ScreenParams['History/Group'];
+
+export default function HistoryGroup({groupId}: Props): ReactElement {
+    const sessions = usePastSessions(groupId);
+    const now = useNow();
+    useTitle(useGroup(groupId).data?.name);
+    const loadMore = (): void => {
+        if (sessions.hasNextPage && !sessions.isFetchingNextPage) {
+            void sessions.fetchNextPage();
+        }
+    };
     return (
-        <ScrollScreen>
-            <Text>History/Group</Text>
-        </ScrollScreen>
+        <ListScreen
+            query={sessions}
+            renderItem={({item}) => <PastSessionRow session={item} now={now} />}
+            onEndReached={loadMore}
+            ListFooterComponent={
+                sessions.hasNextPage ? (
+                    <NextPage
+                        title="Earlier sessions"
+                        isLoading={sessions.isFetchingNextPage}
+                        error={sessions.error}
+                        load={loadMore}
+                    />
+                ) : null
+            }
+            whenEmpty={
+                <EmptyState icon="history" title="No past sessions yet" message="Each one lands here when it ends." />
+            }
+        />
     );
 }

@@ -1,12 +1,43 @@
 import type {ReactElement} from 'react';
+import EmptyState from '../../components/EmptyState';
+import MatchList from '../../components/MatchList';
+import QueryView from '../../components/QueryView';
 import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import type {ScreenParams} from '../../definitions/Screens';
+import {useApiQuery} from '../../hooks/useApi';
+import {useNavigation} from '../../hooks/useNavigation';
+import OwnStars from './parts/OwnStars';
+import RecapHeader from './parts/RecapHeader';
 
-// UNBUILT
-export default function HistoryShow(): ReactElement {
+type Props = ScreenParams['History/Show'];
+
+export default function HistoryShow({sessionId}: Props): ReactElement {
+    const navigation = useNavigation();
+    const query = useApiQuery('getRecap', {sessionId});
     return (
-        <ScrollScreen>
-            <Text>History/Show</Text>
+        <ScrollScreen onRefresh={query.refetch}>
+            <QueryView query={query}>
+                {recap => (
+                    <>
+                        <RecapHeader session={recap.session} />
+                        <MatchList
+                            outcome={recap}
+                            whenEmpty={
+                                <EmptyState
+                                    icon="heart-broken"
+                                    title="No matches"
+                                    message="The session ended before everyone liked the same place."
+                                />
+                            }
+                            renderUnderMatch={recap.canRate ? place => <OwnStars place={place} /> : undefined}
+                            onOpen={restaurant => {
+                                const canRate = recap.canRate && recap.matches.some(({id}) => id === restaurant.id);
+                                navigation.push('Restaurants/Show', {restaurant, canRate});
+                            }}
+                        />
+                    </>
+                )}
+            </QueryView>
         </ScrollScreen>
     );
 }
