@@ -1,12 +1,53 @@
 import type {ReactElement} from 'react';
+import Button from '../../components/Button';
+import ErrorNotice from '../../components/ErrorNotice';
+import PersonHeader from '../../components/PersonHeader';
+import Points, {type Point} from '../../components/Points';
 import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import type {ScreenParams} from '../../definitions/Screens';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useApiMutation, useApiQuery} from '../../hooks/useApi';
+import {useGroups} from '../../hooks/useGroups';
+import {useNavigation} from '../../hooks/useNavigation';
+import SharedGroups from './parts/SharedGroups';
 
-// UNBUILT
-export default function PeopleBlock(): ReactElement {
+type Props = ScreenParams['People/Block'];
+
+const EFFECTS: Point[] = [
+    ['comment-slash', "You won't see their messages, notes or photo, or get their notifications."],
+    ['user-slash', "You won't be friends, and they can't send you requests or invitations."],
+    ['search', "You won't find each other in search."],
+];
+
+export default function PeopleBlock({person}: Props): ReactElement {
+    const navigation = useNavigation();
+    const isPerson = ({id}: {id: string}): boolean => id === person.id;
+    const sharedGroups = useGroups().data?.filter(group => group.members.some(isPerson)) ?? [];
+    const isListed = useApiQuery('listBlocks', {}).data?.blocked.some(isPerson);
+    const blocking = useApiMutation('block');
+    const isBlocked = blocking.isSuccess || isListed;
+    const title = isBlocked ? `${person.displayName} is blocked` : `Block ${person.displayName}?`;
+    useAnnouncement(title);
+    const question = (
+        <>
+            <ErrorNotice error={blocking.error} />
+            <Button
+                title="Block"
+                tone="error"
+                loading={blocking.isPending}
+                onPress={() => blocking.mutate({userId: person.id})}
+            />
+        </>
+    );
     return (
-        <ScrollScreen>
-            <Text>People/Block</Text>
+        <ScrollScreen footer={isBlocked ? <Button title="Done" onPress={navigation.close} /> : question}>
+            <PersonHeader
+                person={person}
+                title={title}
+                subtitle="They won't be told. You can unblock them in Settings."
+            />
+            <Points points={EFFECTS} />
+            <SharedGroups person={person} groups={sharedGroups} />
         </ScrollScreen>
     );
 }

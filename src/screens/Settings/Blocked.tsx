@@ -1,12 +1,23 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import {useApiQuery} from '../../hooks/useApi';
+import BlockedRow from './parts/BlockedRow';
 
-// UNBUILT
 export default function SettingsBlocked(): ReactElement {
+    const people = useApiQuery('listBlocks', {}, {select: ({blocked}) => blocked});
     return (
-        <ScrollScreen>
-            <Text>Settings/Blocked</Text>
-        </ScrollScreen>
+        <ListScreen
+            query={people}
+            hint="Nobody is told when you block or unblock them. Unblocking doesn't make you friends again."
+            renderItem={({item}) => <BlockedRow person={item} />}
+            whenEmpty={
+                <EmptyState
+                    icon="ban"
+                    title="Nobody is blocked"
+                    message="To block someone, tap their name in a group, or one of their messages."
+                />
+            }
+        />
     );
 }

@@ -1,12 +1,25 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import {useApiQuery} from '../../hooks/useApi';
+import {useIsInFront} from '../../hooks/useNavigation';
+import HiddenRow from './parts/HiddenRow';
 
-// UNBUILT
 export default function SettingsHidden(): ReactElement {
+    // A place is hidden by a swipe, of which no event tells, so the list is fetched whenever it comes back in front.
+    const hidden = useApiQuery('listHidden', {}, {enabled: useIsInFront(), select: ({restaurants}) => restaurants});
     return (
-        <ScrollScreen>
-            <Text>Settings/Hidden</Text>
-        </ScrollScreen>
+        <ListScreen
+            query={hidden}
+            hint="These stay out of your decks. Restore one to see it in future sessions."
+            renderItem={({item}) => <HiddenRow place={item} />}
+            whenEmpty={
+                <EmptyState
+                    icon="eye-slash"
+                    title="Nothing hidden"
+                    message="Choose “Don't suggest again” on a card, and that place will wait here instead."
+                />
+            }
+        />
     );
 }

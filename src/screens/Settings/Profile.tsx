@@ -1,12 +1,13 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import FormScreen from '../../components/FormScreen';
+import ProfileForm from '../../components/ProfileForm';
+import {useNavigation} from '../../hooks/useNavigation';
 
-// UNBUILT
 export default function SettingsProfile(): ReactElement {
+    const {close} = useNavigation();
     return (
-        <ScrollScreen>
-            <Text>Settings/Profile</Text>
-        </ScrollScreen>
+        <FormScreen>
+            <ProfileForm submitTitle="Save" onSaved={close} />
+        </FormScreen>
     );
 }

@@ -1,12 +1,53 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import ListRow from '../../components/ListRow';
+import PersonHeader from '../../components/PersonHeader';
 import ScrollScreen from '../../components/ScrollScreen';
+import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
+import {useMe} from '../../hooks/useMe';
+import {useNavigation} from '../../hooks/useNavigation';
+import {useDevice} from '../../hooks/useScreenContext';
+import {useSignOut} from '../../hooks/useSignOut';
+import {spacing} from '../../styles/theme';
+import NotificationsRow from './parts/NotificationsRow';
+import UnitsRow from './parts/UnitsRow';
 
-// UNBUILT
 export default function SettingsShow(): ReactElement {
+    const me = useMe();
+    const {appVersion} = useDevice().info;
+    const {push, showModal} = useNavigation();
+    const signOut = useSignOut();
     return (
         <ScrollScreen>
-            <Text>Settings/Show</Text>
+            <PersonHeader person={me} title={me.displayName} subtitle={me.email} />
+            <ListRow icon="user-edit" title="Edit profile" onPress={() => showModal('Settings/Profile', {})} />
+
+            <SectionTitle>Preferences</SectionTitle>
+            <UnitsRow />
+            <NotificationsRow />
+            <ListRow icon="eye-slash" title="Hidden restaurants" onPress={() => push('Settings/Hidden', {})} />
+            <ListRow icon="ban" title="Blocked people" onPress={() => push('Settings/Blocked', {})} />
+
+            <SectionTitle>Account</SectionTitle>
+            {me.hasPassword && (
+                <ListRow icon="key" title="Change password" onPress={() => showModal('Settings/Password', {})} />
+            )}
+            <ListRow
+                icon="trash-alt"
+                title="Delete my account"
+                onPress={() => showModal('Settings/DeleteAccount', {})}
+            />
+            <ListRow icon="info-circle" title="About, privacy and credits" onPress={() => push('Settings/About', {})} />
+            <ListRow icon="sign-out-alt" title="Sign out" isDestructive onPress={signOut} />
+
+            <Text variant="caption" color="muted" centered style={styles.version}>
+                Version {appVersion}
+            </Text>
         </ScrollScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    version: {paddingTop: spacing.xl},
+});

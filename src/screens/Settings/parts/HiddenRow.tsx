@@ -1,0 +1,34 @@
+import type {RouteReply} from '@noshnod/contract';
+import type {ReactElement} from 'react';
+import Button from '../../../components/Button';
+import PlaceRow from '../../../components/PlaceRow';
+import {useApiAction} from '../../../hooks/useApi';
+import {useApp} from '../../../hooks/useScreenContext';
+
+interface Props {
+    place: RouteReply<'listHidden'>['restaurants'][number];
+}
+
+export default function HiddenRow({place}: Props): ReactElement {
+    const {toasts} = useApp();
+    const restoring = useApiAction('restoreHidden', `Couldn't restore ${place.name}`, {
+        onSuccess: () =>
+            toasts.show({tone: 'info', topic: 'restored', title: `${place.name} can show up in your next session`}),
+    });
+    return (
+        <PlaceRow
+            place={place}
+            remark={place.address}
+            actions={
+                <Button
+                    compact
+                    variant="soft"
+                    title="Restore"
+                    label={`Restore ${place.name}`}
+                    loading={restoring.isPending}
+                    onPress={() => restoring.mutate({restaurantId: place.id})}
+                />
+            }
+        />
+    );
+}
