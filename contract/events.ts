@@ -31,8 +31,6 @@ export const sessionEventSchema = z.discriminatedUnion('type', [
         joinRequestIds: z.array(idSchema),
     }),
     z.object({type: z.literal('decision.made'), decision: decisionSchema}),
-    // The host edited an empty deck, so the phone needs a new snapshot.
-    z.object({type: z.literal('deck.replaced')}),
     z.object({type: z.literal('session.ended'), endedAt: instantSchema}),
 ]);
 export type SessionEvent = z.infer<typeof sessionEventSchema>;

@@ -59,8 +59,11 @@ export type Update = z.infer<typeof updateSchema>;
 export const serverFrameSchema = z.discriminatedUnion('type', [
     // The answer to `hello`. `serverTime` is in epoch milliseconds.
     z.object({type: z.literal('ready'), serverTime: z.number(), activeSessionIds: z.array(idSchema)}),
+    // The server may have missed some of this account's news, so whatever the phone has read may be out of date.
+    z.object({type: z.literal('resync'), activeSessionIds: z.array(idSchema)}),
     // Each subscription gets an `update` just before it, so that a phone notices a lost last frame.
     z.object({type: z.literal('heartbeat'), serverTime: z.number()}),
+    // The answer to `subscribe`. It also comes unasked, for a change that events cannot describe.
     z.object({type: z.literal('snapshot'), snapshot: snapshotSchema}),
     updateSchema,
     // Answers for a session that this socket has not subscribed to.

@@ -14,6 +14,8 @@ export const limits = {
     minRadiusKm: 1,
     maxRadiusKm: 40,
     cuisinesPerFilter: 50,
+    undosPerParticipant: 2000,
+    messagesPerParticipant: 10_000,
     messagesPerPage: 50,
     sessionsPerPage: 20,
     bodyBytes: 32 * 1024,

@@ -71,6 +71,9 @@ export type MessagePage = z.infer<typeof messagePageSchema>;
 
 export const sessionSchema = sessionSetupSchema.extend({
     ...deadlinesSchema.shape,
+    /** Null only in an ended session that was centered on the current location of an account since deleted. */
+    centerLat: sessionSetupSchema.shape.centerLat.nullable(),
+    centerLon: sessionSetupSchema.shape.centerLon.nullable(),
     id: idSchema,
     groupId: idSchema,
     groupName: z.string(),
@@ -102,7 +105,7 @@ export const snapshotSchema = z.object({
     swipes: z.array(swipeSchema),
     /** The swipe that Undo would revert. */
     undoableClientId: clientIdSchema.nullable(),
-    /** Cards with nothing to count are left out. */
+    /** By restaurant id, as are the matches. Cards with nothing to count are left out. */
     totals: z.array(totalSchema),
     matches: z.array(matchSchema),
     ...messagePageSchema.shape,

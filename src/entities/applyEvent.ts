@@ -1,9 +1,14 @@
 import type {SessionEvent, Snapshot} from '@noshnod/contract';
+import sortBy from 'lodash/sortBy';
 import unionBy from 'lodash/unionBy';
 
 /** The one reducer, for the server's events and for the outbox. It ignores a `clientId` that it already holds. */
 export function applyEvent(snapshot: Snapshot, event: SessionEvent): Snapshot {
     return {...snapshot, ...changesFrom(snapshot, event)};
+}
+
+function mergeByCard<Item extends {restaurantId: string}>(held: Item[], changed: Item[]): Item[] {
+    return sortBy(unionBy(changed, held, 'restaurantId'), 'restaurantId');
 }
 
 function changesFrom(snapshot: Snapshot, event: SessionEvent): Partial<Snapshot> {
@@ -19,7 +24,7 @@ function changesFrom(snapshot: Snapshot, event: SessionEvent): Partial<Snapshot>
                 ? {swipes: swipes.filter(swipe => swipe.clientId !== event.swipeClientId), undoableClientId: null}
                 : {};
         case 'totals.changed':
-            return {totals: unionBy(event.totals, totals, 'restaurantId').filter(total => total.likes || total.passes)};
+            return {totals: mergeByCard(totals, event.totals).filter(total => total.likes || total.passes)};
         case 'progress.changed':
             return {
                 participants: participants.map(
@@ -29,7 +34,7 @@ function changesFrom(snapshot: Snapshot, event: SessionEvent): Partial<Snapshot>
         case 'deadlines.changed':
             return {session: {...session, endsAt: event.endsAt, takeOverAt: event.takeOverAt}};
         case 'match.created':
-            return {matches: [...matches, {restaurantId: event.restaurantId, matchedAt: event.matchedAt}]};
+            return {matches: mergeByCard(matches, [{restaurantId: event.restaurantId, matchedAt: event.matchedAt}])};
         case 'match.removed':
             return {matches: matches.filter(match => match.restaurantId !== event.restaurantId)};
         case 'chat.message':
@@ -44,7 +49,5 @@ function changesFrom(snapshot: Snapshot, event: SessionEvent): Partial<Snapshot>
             return {session: {...session, decision: event.decision}};
         case 'session.ended':
             return {session: {...session, status: 'ended', endedAt: event.endedAt}};
-        case 'deck.replaced':
-            return {};
     }
 }

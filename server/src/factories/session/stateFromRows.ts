@@ -1,0 +1,58 @@
+import type {Message} from '@noshnod/contract';
+import groupBy from 'lodash/groupBy';
+import type Session from '../../entities/Session';
+import type {Ledger, Seat, SessionState, SwipeRecord} from '../../rules/session/SessionState';
+import {recount} from '../../rules/session/tally';
+
+/** A session's rows in the other tables. Times are epoch milliseconds. */
+export interface SessionRows {
+    participants: Seat[];
+    cards: {restaurantId: string; matchedAt: number | null}[];
+    swipes: (SwipeRecord & {userId: string})[];
+    messageClientIds: Record<string, string[]>;
+    recentMessages: (Omit<Message, 'sentAt'> & {sentAt: number})[];
+}
+
+const NO_ROWS: SessionRows = {participants: [], cards: [], swipes: [], messageClientIds: {}, recentMessages: []};
+
+function toLedgers({swipes, messageClientIds}: SessionRows): Map<string, Ledger> {
+    const swipesByUser = groupBy(swipes, 'userId');
+    return new Map(
+        Object.keys({...swipesByUser, ...messageClientIds}).map(userId => {
+            const own = swipesByUser[userId] ?? [];
+            const standing = new Map(
+                own.filter(swipe => !swipe.undoClientId).map(swipe => [swipe.restaurantId, swipe]),
+            );
+            return [userId, {swipes: own, standing, messageClientIds: messageClientIds[userId] ?? []}];
+        }),
+    );
+}
+
+export function toSessionState(session: Session, rows = NO_ROWS): SessionState {
+    const {decidedRestaurantId: restaurantId, decidedAt, decisionDrawn: drawn} = session;
+    const uncounted: SessionState = {
+        id: session.id,
+        groupId: session.groupId,
+        version: session.version,
+        status: session.status,
+        favoritesFirst: session.favoritesFirst,
+        hostId: session.hostId,
+        hostActiveAt: session.hostActiveAt.getTime(),
+        endsAt: session.endsAt.getTime(),
+        endedAt: session.endedAt?.getTime() ?? null,
+        participants: rows.participants,
+        joinRequestIds: session.joinRequestIds,
+        ledgers: toLedgers(rows),
+        deals: session.deals,
+        cards: rows.cards.map(card => ({...card, likes: 0, passes: 0})),
+        everMatchedIds: session.everMatchedIds,
+        decision: restaurantId && decidedAt ? {restaurantId, drawn, decidedAt: decidedAt.getTime()} : null,
+        lastMessageId: session.lastMessageId,
+        recentMessages: rows.recentMessages.map(message => ({
+            ...message,
+            sentAt: new Date(message.sentAt).toISOString(),
+        })),
+    };
+    // Totals are not stored. Matches are, and keep their times.
+    return recount(uncounted, session.startedAt.getTime());
+}
