@@ -7,6 +7,8 @@ import Text from './Text';
 interface Props {
     person: {id: string; displayName: string | null; photoUrl: string | null};
     size?: number;
+    /** For a group, so that it is not taken for a person. */
+    square?: boolean;
     /** A photo that was picked, and is not saved yet. */
     previewUri?: string;
 }
@@ -20,12 +22,14 @@ function initialsOf(name: string): string {
 }
 
 // @rneui's Avatar needs StyleSheet.absoluteFillObject, which React Native no longer has.
-export default function Avatar({person, size = 40, previewUri}: Props): ReactElement {
+export default function Avatar({person, size = 40, square, previewUri}: Props): ReactElement {
     const {serverUrl} = useDevice().settings;
     const uri = previewUri ?? (person.photoUrl && serverUrl + person.photoUrl);
     const backgroundColor = TINTS[parseInt(person.id.slice(-2), 16) % TINTS.length];
     return (
-        <View aria-hidden style={[styles.circle, {width: size, height: size, backgroundColor}]}>
+        <View
+            aria-hidden
+            style={[styles.circle, square && styles.square, {width: size, height: size, backgroundColor}]}>
             <Text allowFontScaling={false} style={[styles.initials, {fontSize: size * 0.4, lineHeight: size * 0.5}]}>
                 {initialsOf(person.displayName ?? '')}
             </Text>
@@ -36,5 +40,6 @@ export default function Avatar({person, size = 40, previewUri}: Props): ReactEle
 
 const styles = StyleSheet.create({
     circle: {borderRadius: radii.round, alignItems: 'center', justifyContent: 'center', overflow: 'hidden'},
+    square: {borderRadius: radii.control},
     initials: {color: '#FFFFFF', fontWeight: '700'},
 });

@@ -2,7 +2,8 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
 import {View} from 'react-native';
 import {radii, spacing} from '../styles/theme';
-import Icon, {type IconName} from './Icon';
+import Emblem from './Emblem';
+import type {IconName} from './Icon';
 import Text from './Text';
 
 interface Props {
@@ -18,9 +19,7 @@ export default function EmptyState({icon, title, message, children}: Props): Rea
     const styles = useStyles();
     return (
         <View style={styles.box}>
-            <View style={styles.emblem}>
-                <Icon name={icon} size={24} color="primary" />
-            </View>
+            <Emblem icon={icon} size={60} fill="background" />
             <Text variant="heading" centered>
                 {title}
             </Text>
@@ -42,16 +41,6 @@ const useStyles = makeStyles(({colors}) => ({
         gap: spacing.sm,
         borderRadius: radii.card,
         backgroundColor: colors.sunken,
-    },
-    emblem: {
-        alignSelf: 'center',
-        width: 60,
-        height: 60,
-        marginBottom: spacing.xs,
-        borderRadius: radii.round,
-        alignItems: 'center',
-        justifyContent: 'center',
-        backgroundColor: colors.background,
     },
     actions: {marginTop: spacing.sm, gap: spacing.sm},
 }));

@@ -5,12 +5,15 @@ import TextField, {type Props as TextFieldProps} from './TextField';
 export interface Props<Values extends FieldValues, Parsed> extends TextFieldProps {
     control: Control<Values, unknown, Parsed>;
     name: FieldPathByValue<Values, string>;
+    /** Rewrites the text as it is entered. */
+    tidy?(text: string): string;
 }
 
 /** A text field of a react-hook-form form. */
 export default function FormField<Values extends FieldValues, Parsed>({
     control,
     name,
+    tidy = text => text,
     ...rest
 }: Props<Values, Parsed>): ReactElement {
     const {field, fieldState} = useController({control, name});
@@ -18,7 +21,7 @@ export default function FormField<Values extends FieldValues, Parsed>({
         <TextField
             ref={field.ref}
             value={field.value}
-            onChangeText={field.onChange}
+            onChangeText={text => field.onChange(tidy(text))}
             onBlur={field.onBlur}
             error={fieldState.error?.message}
             {...rest}

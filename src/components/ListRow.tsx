@@ -2,6 +2,7 @@ import {ListItem} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../styles/theme';
+import CheckMark from './CheckMark';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -16,6 +17,12 @@ interface Props {
     detail?: ReactNode;
     /** Controls of their own, in place of the chevron. */
     actions?: ReactNode;
+    /** In place of the chevron, for a row that opens a menu or acts at once. */
+    indicator?: IconName | null;
+    /** Controls on a line of their own, under the row. */
+    below?: ReactNode;
+    /** Makes the row a checkbox. */
+    isChecked?: boolean;
     isDestructive?: boolean;
     onPress?(): void;
     onLongPress?(): void;
@@ -29,10 +36,14 @@ export default function ListRow({
     leading,
     detail,
     actions,
+    below,
+    isChecked,
     isDestructive,
+    indicator = isDestructive ? null : 'chevron-right',
     onPress,
     onLongPress,
 }: Props): ReactElement {
+    const isCheckbox = isChecked !== undefined;
     const content = (
         <>
             {leading ??
@@ -52,25 +63,42 @@ export default function ListRow({
                 )}
             </ListItem.Content>
             {detail}
-            {onPress && !actions && !isDestructive && <Icon name="chevron-right" size={13} color="outline" />}
+            {isCheckbox && <CheckMark isChecked={isChecked} />}
+            {onPress && indicator && !actions && !isCheckbox && <Icon name={indicator} size={13} color="outline" />}
         </>
     );
     return (
         <ListItem bottomDivider pad={0} containerStyle={styles.row}>
-            {onPress || onLongPress ? (
-                <Touchable onPress={() => onPress?.()} onLongPress={onLongPress} style={styles.main}>
-                    {content}
-                </Touchable>
-            ) : (
-                <View style={styles.main}>{content}</View>
-            )}
-            {actions ? <View style={styles.actions}>{actions}</View> : null}
+            <View style={styles.line}>
+                {onPress || onLongPress ? (
+                    <Touchable
+                        role={isCheckbox ? 'checkbox' : 'button'}
+                        aria-checked={isChecked}
+                        onPress={() => onPress?.()}
+                        onLongPress={onLongPress}
+                        style={styles.main}>
+                        {content}
+                    </Touchable>
+                ) : (
+                    <View style={styles.main}>{content}</View>
+                )}
+                {actions ? <View style={styles.actions}>{actions}</View> : null}
+            </View>
+            {below ? <View style={styles.below}>{below}</View> : null}
         </ListItem>
     );
 }
 
 const styles = StyleSheet.create({
-    row: {padding: 0, paddingHorizontal: spacing.lg, backgroundColor: 'transparent'},
+    row: {
+        flexDirection: 'column',
+        alignItems: 'stretch',
+        padding: 0,
+        paddingHorizontal: spacing.lg,
+        backgroundColor: 'transparent',
+    },
+    line: {flexDirection: 'row', alignItems: 'center'},
+    below: {paddingBottom: spacing.sm},
     main: {
         flex: 1,
         flexDirection: 'row',

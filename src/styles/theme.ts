@@ -58,6 +58,7 @@ export const RAISED_SHADOW = '0 6px 20px rgba(43, 29, 22, 0.16)';
 
 export const typography = {
     display: {fontSize: 30, lineHeight: 36, fontWeight: '800'},
+    code: {fontSize: 28, fontWeight: '700', letterSpacing: 4},
     title: {fontSize: 22, lineHeight: 28, fontWeight: '700'},
     heading: {fontSize: 17, lineHeight: 22, fontWeight: '600'},
     body: {fontSize: 16, lineHeight: 22},
