@@ -1,8 +1,11 @@
-import {Column, Entity, ForeignKey, PrimaryColumn, Unique} from 'typeorm';
+import {limits} from '@noshnod/contract';
+import {Check, Column, Entity, ForeignKey, PrimaryColumn, Unique} from 'typeorm';
+import {hasLength} from '../utils/checks';
 import Session from './Session';
 
 @Entity('messages')
 @Unique(['senderId', 'sessionId', 'clientId'])
+@Check(hasLength('text', 1, limits.messageLength))
 export default class Message {
     @PrimaryColumn('uuid')
     @ForeignKey(() => Session, {onDelete: 'CASCADE'})

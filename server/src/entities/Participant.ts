@@ -16,4 +16,11 @@ export default class Participant {
 
     @Column('boolean', {default: false})
     dropped!: boolean;
+
+    /** The candidates that they had hidden when they joined. */
+    @Column('text', {array: true, default: []})
+    hiddenIds!: string[];
+
+    @Column('timestamptz')
+    joinedAt!: Date;
 }

@@ -1,11 +1,24 @@
-import type {AreaKind, Diet, MealType, SessionStatus, Sort} from '@noshnod/contract';
-import {Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {
+    limits,
+    sessionStatusSchema,
+    type AreaKind,
+    type CoverageGap,
+    type Diet,
+    type MealType,
+    type SessionStatus,
+    type Sort,
+} from '@noshnod/contract';
+import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
+import {hasLength, isOneOf} from '../utils/checks';
 import Group from './Group';
 import User from './User';
 
 @Entity('sessions')
 @Index('one_active_session_per_group', ['groupId'], {unique: true, where: `status = 'active'`})
 @Index(['groupId', 'startedAt'])
+@Index(['id'], {where: '"erasesAtEnd"'})
+@Check(isOneOf('status', sessionStatusSchema.options))
+@Check(hasLength('note', 1, limits.noteLength))
 export default class Session {
     @PrimaryGeneratedColumn('uuid')
     id!: string;
@@ -17,6 +30,15 @@ export default class Session {
     @Column('uuid')
     @ForeignKey(() => User)
     hostId!: string;
+
+    /** Who filled in the setup, and so whose note and location it holds. */
+    @Index()
+    @Column('uuid')
+    authorId!: string;
+
+    /** The author has deleted their account. */
+    @Column('boolean', {default: false})
+    erasesAtEnd!: boolean;
 
     @Column('text')
     status!: SessionStatus;
@@ -31,11 +53,12 @@ export default class Session {
     @Column('text')
     areaLabel!: string;
 
-    @Column('double precision')
-    centerLat!: number;
+    /** Null once a deleted account's current location has been erased. */
+    @Column('double precision', {nullable: true})
+    centerLat!: number | null;
 
-    @Column('double precision')
-    centerLon!: number;
+    @Column('double precision', {nullable: true})
+    centerLon!: number | null;
 
     @Column('text')
     timeZone!: string;
@@ -79,14 +102,41 @@ export default class Session {
     @Column('text', {nullable: true})
     note!: string | null;
 
+    @Column('jsonb', {nullable: true})
+    coverageGap!: CoverageGap | null;
+
+    /** Rises with Start and with each Edit. */
+    @Column('integer', {default: 0})
+    deals!: number;
+
+    @Column('uuid', {array: true, default: []})
+    joinRequestIds!: string[];
+
+    /** Places that have matched at some time, because only a first match is pushed. */
+    @Column('text', {array: true, default: []})
+    everMatchedIds!: string[];
+
+    @Column('integer', {default: 0})
+    lastMessageId!: number;
+
     @Column('text', {nullable: true})
     decidedRestaurantId!: string | null;
 
     @Column('timestamptz', {nullable: true})
     decidedAt!: Date | null;
 
+    @Column('boolean', {default: false})
+    decisionDrawn!: boolean;
+
     @Column('timestamptz')
     startedAt!: Date;
+
+    /** When the server last had anything from the host in this session. */
+    @Column('timestamptz')
+    hostActiveAt!: Date;
+
+    @Column('timestamptz')
+    endsAt!: Date;
 
     @Column('timestamptz', {nullable: true})
     endedAt!: Date | null;

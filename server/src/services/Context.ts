@@ -1,15 +1,18 @@
 import type {NotificationData, UserEvent} from '@noshnod/contract';
 import type {Logger} from 'pino';
 import type {DataSource} from 'typeorm';
+import type BackgroundTasks from '../utils/BackgroundTasks';
 import type {Clock} from '../utils/clock';
 import type {Settings} from '../utils/settings';
 import type {ProviderKeys} from './accounts/createProviderKeys';
 import type {Limiters} from './limits/createLimiters';
+import type SessionCache from './sessions/storage/SessionCache';
+import type SessionWriter from './sessions/storage/SessionWriter';
 
 /** The open sockets of every server on this database. */
 export interface Connections {
-    /** With `deviceTokens`, only the sockets that named one of them hear it. */
-    tell(userIds: readonly string[], event: UserEvent, deviceTokens?: readonly string[]): void;
+    /** With a `deviceToken`, only the sockets that named it hear the event. */
+    tell(userIds: readonly string[], event: UserEvent, deviceToken?: string): void;
     /** Closes the sockets that these sign-ins opened. */
     disconnect(signInIds: readonly string[]): void;
 }
@@ -26,6 +29,9 @@ export interface Context {
     log: Logger;
     connections: Connections;
     pushSender: PushSender;
+    sessions: SessionCache;
+    writer: SessionWriter;
+    tasks: BackgroundTasks;
     limiters: Limiters;
     providerKeys: ProviderKeys;
 }

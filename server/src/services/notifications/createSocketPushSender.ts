@@ -1,14 +1,23 @@
-import Device from '../../entities/Device';
+import DataLoader from 'dataloader';
+import type Device from '../../entities/Device';
 import type {Context, PushSender} from '../Context';
 
 /** Delivers over the open sockets of the user's registered devices, so it cannot wake a suspended app. */
 export default function createSocketPushSender({db, connections}: Pick<Context, 'db' | 'connections'>): PushSender {
+    // A whole group is notified at once, and shares one query.
+    const tokensByUser = new DataLoader(
+        async (userIds: readonly string[]) => {
+            const devices = await db.query<Device[]>('SELECT "userId", token FROM devices WHERE "userId" = ANY($1)', [
+                userIds,
+            ]);
+            return userIds.map(id => devices.filter(({userId}) => userId === id).map(({token}) => token));
+        },
+        {cache: false},
+    );
     return {
         async send(userId, title, body, data) {
-            const devices = await db.manager.find(Device, {select: {token: true}, where: {userId}});
-            const tokens = devices.map(({token}) => token);
-            if (tokens.length > 0) {
-                connections.tell([userId], {type: 'notification', title, body, data}, tokens);
+            for (const token of await tokensByUser.load(userId)) {
+                connections.tell([userId], {type: 'notification', title, body, data}, token);
             }
         },
     };
