@@ -1,4 +1,5 @@
 import {notificationDataSchema, readLink, type AppLink, type NotificationData} from '@noshnod/contract';
+import {createStore} from 'zustand/vanilla';
 import type {Device} from '../definitions/Device';
 import type {Tab} from '../definitions/Navigator';
 import type {Destination} from '../definitions/Screens';
@@ -30,9 +31,9 @@ type Root = 'Auth/Boot' | 'Auth/SignIn' | 'Auth/Introduce' | 'tabs';
 
 /** Navigation that no screen asks for: the root that follows the account, links, and taps on notifications. */
 export default class Router {
-    private shown: {root: Root; scope?: AccountScope} | null = null;
     /** Held until the tabs are up, so that it survives a cold start and signing up. */
-    private waiting: Destination | null = null;
+    readonly waiting = createStore<Destination | null>(() => null);
+    private shown: {root: Root; scope?: AccountScope} | null = null;
     private isLaunched = false;
     private lastStep = Promise.resolve();
 
@@ -64,7 +65,7 @@ export default class Router {
 
     /** Shows a screen over Home, from wherever the user is. */
     open(destination: Destination): void {
-        this.waiting = destination;
+        this.waiting.setState(destination, true);
         this.schedule();
     }
 
@@ -84,11 +85,11 @@ export default class Router {
             this.shown = {root, scope};
             await (root === 'tabs' ? navigator.showTabs(TABS) : navigator.showAlone({name: root, params: {}}));
         }
-        const destination = this.waiting;
+        const destination = this.waiting.getState();
         if (root !== 'tabs' || !destination) {
             return;
         }
-        this.waiting = null;
+        this.waiting.setState(null, true);
         const isModal = destination.name === 'Groups/Join';
         await navigator.openInTab('Home', isModal ? [] : [destination]);
         if (isModal) {

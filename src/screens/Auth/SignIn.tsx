@@ -1,12 +1,31 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import Button from '../../components/Button';
+import FormScreen from '../../components/FormScreen';
+import HintBox from '../../components/HintBox';
+import Inset from '../../components/Inset';
+import {useServerConfig} from '../../hooks/useServerConfig';
+import Brand from './parts/Brand';
+import CredentialsForm from './parts/CredentialsForm';
+import ProviderButtons from './parts/ProviderButtons';
+import SignInHints from './parts/SignInHints';
+import SmallPrint from './parts/SmallPrint';
 
-// UNBUILT
 export default function AuthSignIn(): ReactElement {
+    const {data: config, isLoadingError, refetch} = useServerConfig();
     return (
-        <ScrollScreen>
-            <Text>Auth/SignIn</Text>
-        </ScrollScreen>
+        <FormScreen>
+            <Brand />
+            <SignInHints />
+            <CredentialsForm offersReset={!!config?.supportContact} />
+            {config && <ProviderButtons providers={config.providers} />}
+            {isLoadingError && (
+                <Inset>
+                    <HintBox message="Couldn't check for other ways to sign in.">
+                        <Button compact variant="plain" icon="redo" title="Check again" onPress={refetch} />
+                    </HintBox>
+                </Inset>
+            )}
+            <SmallPrint />
+        </FormScreen>
     );
 }
