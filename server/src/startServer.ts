@@ -1,56 +1,62 @@
 import {once} from 'node:events';
-import {createServer, type RequestListener} from 'node:http';
+import {createServer, type RequestListener, type Server} from 'node:http';
 import type {AddressInfo} from 'node:net';
-import type {DestinationStream} from 'pino';
+import openContext, {type ContextOptions} from './openContext';
+import {serveSockets, type Sockets} from './realtime/serveSockets';
 import createHttpApp from './routes/createHttpApp';
-import {createProviderKeys} from './services/accounts/createProviderKeys';
-import type {Connections, Context, PushSender} from './services/Context';
-import {createLimiters} from './services/limits/createLimiters';
-import type {Clock} from './utils/clock';
-import {openDatabase} from './utils/database';
-import {createLogger} from './utils/logger';
-import type {Settings} from './utils/settings';
+import type {Context} from './services/Context';
+import {SWEEP_INTERVAL_MS, sweepSessions} from './services/sessions/sweepSessions';
 
-export interface ServerOptions {
-    settings: Settings;
-    clock: Clock;
-    createPushSender(parts: Pick<Context, 'db' | 'connections'>): PushSender;
+const REQUESTS_FINISH_WITHIN_MS = 10_000;
+// Every phone reconnects at once after a restart, which would overflow the default of 511.
+const PENDING_CONNECTIONS = 4096;
+
+export interface ServerOptions extends ContextOptions {
     /** Lets an entry point put routes of its own in front of the API. */
     surround?(api: RequestListener, context: Context): RequestListener;
-    logDestination?: DestinationStream;
 }
 
 export interface RunningServer {
     port: number;
     context: Context;
+    sockets: Sockets;
     /** Finishes the work in flight first. */
     stop(): Promise<void>;
 }
 
+async function finishRequests(http: Server): Promise<void> {
+    // Node keeps a connection open after its last reply, even while closing.
+    const reaper = setInterval(() => http.closeIdleConnections(), 50);
+    const deadline = setTimeout(() => http.closeAllConnections(), REQUESTS_FINISH_WITHIN_MS);
+    await once(http.close(), 'close');
+    clearInterval(reaper);
+    clearTimeout(deadline);
+}
+
 export default async function startServer(options: ServerOptions): Promise<RunningServer> {
-    const {settings, clock} = options;
-    const db = await openDatabase(settings.DATABASE_URL);
-    const connections: Connections = {tell() {}, disconnect() {}};
-    const log = createLogger(settings, options.logDestination);
-    const context = {
-        db,
-        settings,
-        clock,
-        log,
-        connections,
-        pushSender: options.createPushSender({db, connections}),
-        limiters: createLimiters(db, settings),
-        providerKeys: createProviderKeys(),
-    };
+    const opened = await openContext(options);
+    const {context} = opened;
     const api = createHttpApp(context);
-    const http = createServer(options.surround?.(api, context) ?? api).listen(settings.PORT, settings.HOST);
-    await once(http, 'listening');
+    const http = createServer(options.surround?.(api, context) ?? api);
+    try {
+        await opened.peers.listen();
+        await once(
+            http.listen({port: context.settings.PORT, host: context.settings.HOST, backlog: PENDING_CONNECTIONS}),
+            'listening',
+        );
+    } catch (error) {
+        await opened.close();
+        throw error;
+    }
+    const sockets = serveSockets(http, opened);
+    context.tasks.repeat('ending idle sessions', SWEEP_INTERVAL_MS, () => sweepSessions(context));
     return {
         port: (http.address() as AddressInfo).port,
         context,
+        sockets,
         async stop() {
-            await once(http.close(), 'close');
-            await db.destroy();
+            await Promise.all([finishRequests(http), sockets.close()]);
+            await opened.close();
         },
     };
 }

@@ -1,0 +1,60 @@
+import type {Server} from 'node:http';
+import {limits, SOCKET_PATH, timings} from '@noshnod/contract';
+import {RateLimiterMemory} from 'rate-limiter-flexible';
+import {WebSocketServer} from 'ws';
+import type {Context} from '../services/Context';
+import type Peers from '../utils/peers/Peers';
+import {resync, sendHeartbeats} from './catchUp';
+import Connection, {type Hub} from './Connection';
+import Subscriptions from './Subscriptions';
+import type Switchboard from './Switchboard';
+
+const GOODBYE_WITHIN_MS = 2000;
+
+export interface Sockets {
+    sendHeartbeats(): Promise<void>;
+    close(): Promise<void>;
+}
+
+export function serveSockets(
+    http: Server,
+    {context, switchboard, peers}: {context: Context; switchboard: Switchboard; peers: Peers},
+): Sockets {
+    const {settings, sessions, tasks} = context;
+    const subscriptions = new Subscriptions(context);
+    const eventRate = new RateLimiterMemory({points: settings.SOCKET_EVENTS_PER_MINUTE, duration: 60});
+    const hub: Hub = {context, switchboard, subscriptions, eventRate};
+    const connections = new Set<Connection>();
+
+    // ws takes `closeTimeout`, although its types do not list it.
+    const options = {
+        server: http,
+        path: SOCKET_PATH,
+        maxPayload: limits.frameBytes,
+        clientTracking: false,
+        closeTimeout: GOODBYE_WITHIN_MS,
+    };
+    const server = new WebSocketServer(options).on('connection', socket => {
+        const connection = new Connection(socket, hub);
+        connections.add(connection);
+        socket.on('close', () => connections.delete(connection));
+    });
+
+    peers.on('news', news => {
+        if (news.type === 'missed') {
+            tasks.run('catching up', () => resync(hub));
+        } else if (news.type === 'committed' && subscriptions.bySession.has(news.sessionId)) {
+            // Reading it is what tells the subscribers. If that fails, the next heartbeat does.
+            sessions.read(news.sessionId).catch(() => undefined);
+        }
+    });
+    tasks.repeat('the heartbeat', timings.heartbeatMs, () => sendHeartbeats(hub));
+
+    return {
+        sendHeartbeats: () => sendHeartbeats(hub),
+        async close() {
+            server.close();
+            await Promise.all([...connections].map(connection => connection.shutDown()));
+        },
+    };
+}
