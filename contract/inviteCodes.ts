@@ -9,7 +9,7 @@ const IN_LINK = /\/join\/([a-z\d]{6})\b/gi;
 const IN_SENTENCE = /\bcode(?: is)?:?\s+([a-z\d]{3}[ -]?[a-z\d]{3})\b/gi;
 
 function normalize(text: string): string | null {
-    const code = text.replace(IGNORED, '').toUpperCase().replace(/0/g, 'O').replace(/1/g, 'I');
+    const code = text.normalize('NFKC').replace(IGNORED, '').toUpperCase().replace(/0/g, 'O').replace(/1/g, 'I');
     const isCode =
         code.length === INVITE_CODE_LENGTH && [...code].every(letter => INVITE_CODE_ALPHABET.includes(letter));
     return isCode ? code : null;

@@ -1,5 +1,6 @@
 import type {accountRoutes} from '@noshnod/contract';
 import {changePassword} from '../services/accounts/changePassword';
+import {deleteAccount} from '../services/accounts/deleteAccount';
 import {logIn, register} from '../services/accounts/passwordSignIn';
 import {removePhoto, setPhoto} from '../services/accounts/photos';
 import {getProfile, updateProfile} from '../services/accounts/profile';
@@ -24,6 +25,7 @@ export const accountHandlers: Handlers<typeof accountRoutes> = {
     resetPassword: (context, input, {address}) => resetPassword(context, input, address),
     getMe: async (context, _, {userId}) => ({user: await getProfile(context, userId)}),
     updateMe: async (context, changes, {userId}) => ({user: await updateProfile(context, userId, changes)}),
+    deleteMe: (context, _, {userId}) => deleteAccount(context, userId),
     setPhoto: async (context, {base64}, {userId}) => ({
         user: await setPhoto(context, userId, Buffer.from(base64, 'base64')),
     }),

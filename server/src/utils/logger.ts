@@ -4,17 +4,19 @@ import {TypeORMError} from 'typeorm';
 import {isOutage} from './isOutage';
 import type {Settings} from './settings';
 
-// The messages of these quote what they were given, which may be what a user typed.
-const QUOTING_ERRORS = [DatabaseError, TypeORMError, SyntaxError];
+/** These quote what they were given, which may be what a user typed. SQLSTATE class 42 quotes only our own SQL. */
+function mayQuoteInput(error: Partial<DatabaseError>): boolean {
+    const quotes = [DatabaseError, TypeORMError, SyntaxError].some(kind => error instanceof kind);
+    return quotes && !isOutage(error) && !error.code?.startsWith('42');
+}
 
 /** Keeps only what is known to be safe: an error's other fields hold query parameters, rows and request bodies. */
-export function describeError(thrown: unknown): object {
+function describeError(thrown: unknown): object {
     const error: Partial<DatabaseError> = Object(thrown);
     const {name, message = '', code, table, constraint, stack = ''} = error;
-    const mayQuote = QUOTING_ERRORS.some(kind => error instanceof kind) && !isOutage(error);
     return {
         type: name,
-        message: mayQuote ? undefined : message,
+        message: mayQuoteInput(error) ? undefined : message,
         code,
         table,
         constraint,

@@ -18,7 +18,7 @@ import {readJsonBody} from './readJsonBody';
 
 type AnyHandler = (context: Context, input: unknown, caller: unknown) => Promise<unknown>;
 
-const handlers: Partial<Handlers<typeof routes>> = {
+const handlers: Handlers<typeof routes> = {
     ...accountHandlers,
     ...peopleHandlers,
     ...groupHandlers,

@@ -36,7 +36,7 @@ async function erase(context: Context, transaction: Transaction, userId: string)
     await manager.delete(Friendship, involving(userId));
     await withdrawInvitations(context, transaction, {inviteeId: userId});
     await eraseRatings(manager, userId);
-    await eraseSessionTraces(context, transaction, userId);
+    await eraseSessionTraces(transaction.manager, userId);
 }
 
 /** The account's sign-ins are kept, so that its other phones learn of the deletion and clear their data. */

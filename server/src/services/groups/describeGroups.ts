@@ -6,6 +6,7 @@ import User from '../../entities/User';
 import {toPerson} from '../../factories/personReply';
 import {listBlockedIds} from '../access';
 import type {Context} from '../Context';
+import {describeLatestSessions} from '../history/latestSessions';
 
 type MemberRow = Pick<User, 'id' | 'displayName' | 'photoUrl'> & Pick<Membership, 'groupId' | 'role' | 'joinedAt'>;
 
@@ -28,6 +29,7 @@ async function prepareReplies(
     const groupIds = groups.map(({id}) => id);
     const members = await findMembers(manager, groupIds);
     const blockedIds = await listBlockedIds(manager, viewerId);
+    const latest = await describeLatestSessions(manager, groupIds);
     return ({id, name, ownerId, inviteCode, createdAt}) => ({
         id,
         name,
@@ -41,8 +43,8 @@ async function prepareReplies(
                 role: member.role,
                 joinedAt: member.joinedAt.toISOString(),
             })),
-        latestSession: null,
-        lastSetup: null,
+        latestSession: latest.get(id)?.latestSession ?? null,
+        lastSetup: latest.get(id)?.lastSetup ?? null,
     });
 }
 
