@@ -13,6 +13,10 @@ export default class Qualifiers {
         this.wholeKeys = new Set(Object.values(keysByState).flat());
     }
 
+    isStateOrCountry(key: string): boolean {
+        return this.wholeKeys.has(key);
+    }
+
     /** A qualifier may name the area's state, its country, the rest of its label, and any of `cities` around it. */
     fit(qualifier: string, area: AreaName, cities: readonly AreaName[] = []): boolean {
         const around = cities.filter(
@@ -26,8 +30,8 @@ export default class Qualifiers {
     }
 
     private isMadeOf(text: string, keys: readonly string[]): boolean {
-        // The last one may be half typed, but "MA" is Massachusetts, and never the start of Maine.
-        if (text === '' || (!this.wholeKeys.has(text) && keys.some(key => key.startsWith(text)))) {
+        // The end may be half a ZIP code or half a name, but "MA" is Massachusetts, and never the start of Maine.
+        if (/^\d{0,4}$/.test(text) || (!this.isStateOrCountry(text) && keys.some(key => key.startsWith(text)))) {
             return true;
         }
         return [...new Set(keys)].some(

@@ -2,9 +2,11 @@ import type {CoverageGap, DeckSearch} from '@noshnod/contract';
 import type Restaurant from '../../entities/Restaurant';
 import {centerOf} from '../../rules/candidates/centerOf';
 import {orderDeck} from '../../rules/candidates/ordering';
+import {scheduleOf} from '../../rules/hours/weeklyHours';
 import {timeZoneAt} from '../../utils/timeZoneAt';
+import {visitInTurns} from '../../utils/turns';
 import type {Context} from '../Context';
-import {describeCoverageGap} from './describeCoverageGap';
+import {describeCoverageGap} from './coverage';
 import {findCandidates} from './findCandidates';
 import {findRestaurants} from './findRestaurants';
 import {chooseCandidates, prepareFilters} from './searchPlaces';
@@ -18,14 +20,17 @@ export interface Deck {
 
 /** The caller checks that the user belongs to the group, if there is one. */
 export async function dealDeck(context: Context, groupId: string | null, search: DeckSearch): Promise<Deck> {
-    const {db} = context;
+    const {db, clock} = context;
     const center = centerOf(search);
     const filters = await prepareFilters(context, groupId, search);
     const withRatings = search.sort === 'rating' || search.minRating !== null;
     const candidates = await findCandidates(db, center, search.radiusKm, {withRatings});
     const chosenIds = (await chooseCandidates(candidates, filters, search)).map(({place}) => place.id);
+    const restaurants = orderDeck(await findRestaurants(db.manager, chosenIds), search);
+    // The reply needs these. Read all at once, sixty unfamiliar texts would hold up every other group's swipes.
+    await visitInTurns(restaurants, place => scheduleOf(place, clock.now()));
     return {
-        restaurants: orderDeck(await findRestaurants(db.manager, chosenIds), search),
+        restaurants,
         timeZone: timeZoneAt(center),
         coverageGap: candidates.length === 0 ? await describeCoverageGap(db.manager, center) : null,
     };

@@ -6,7 +6,7 @@ import {centerOf} from '../../rules/candidates/centerOf';
 import {timeZoneAt} from '../../utils/timeZoneAt';
 import {requireMember} from '../access';
 import type {Context} from '../Context';
-import {describeCoverageGap} from './describeCoverageGap';
+import {describeCoverageGap} from './coverage';
 import {findCandidates} from './findCandidates';
 import {chooseCandidates, prepareFilters} from './searchPlaces';
 

@@ -6,7 +6,7 @@ import {listFilters, type Filter} from '../../rules/candidates/filters';
 import {nearestFirst} from '../../rules/candidates/ordering';
 import Shortlist from '../../rules/candidates/Shortlist';
 import Refusal from '../../utils/Refusal';
-import {takeTurn} from '../../utils/takeTurn';
+import {visitInTurns} from '../../utils/turns';
 import type {Context} from '../Context';
 
 /** For a phone whose clock is off, and a host who lingers over the form. */
@@ -45,15 +45,10 @@ export async function chooseCandidates(
     search: DeckSearch,
 ): Promise<Candidate[]> {
     const shortlist = new Shortlist(filters, search);
-    let turnEnd = await takeTurn();
-    for (const candidate of nearestFirst(candidates)) {
-        shortlist.offer(candidate);
-        if (shortlist.isSettled) {
-            break;
-        }
-        if (performance.now() > turnEnd) {
-            turnEnd = await takeTurn();
-        }
-    }
+    await visitInTurns(
+        nearestFirst(candidates),
+        candidate => shortlist.offer(candidate),
+        () => shortlist.isSettled,
+    );
     return shortlist.choose();
 }
