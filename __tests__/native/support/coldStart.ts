@@ -1,0 +1,35 @@
+/** Runs the real index.js on freshly loaded modules, as a phone does after the app was closed. */
+export function coldStart(serverUrl, {tappedNotification = null} = {}) {
+    jest.resetModules();
+    require('react-native-config').SERVER_URL = serverUrl;
+    require('@notifee/react-native').default.getInitialNotification.mockResolvedValue(
+        tappedNotification && {notification: tappedNotification},
+    );
+
+    const {createElement} = require('react');
+    const testing = require('@testing-library/react-native/pure');
+    const {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} = require('react-native-navigation/Mock');
+    testing.configure({asyncUtilTimeout: 20_000});
+    mockNativeComponents();
+
+    const startApp = jest.spyOn(require('../../../src/startApp'), 'default');
+    const view = testing.render(createElement(ApplicationMock, {entryPoint: () => require('../../../index')}));
+    const app = startApp.mock.results[0].value;
+    const front = () => testing.within(view.getByTestId(VISIBLE_SCREEN_TEST_ID));
+    const see = text => testing.waitFor(() => front().getAllByText(text));
+
+    return {
+        app,
+        front,
+        see,
+        waitFor: testing.waitFor,
+        fill: async (label, text) =>
+            testing.fireEvent.changeText(await testing.waitFor(() => front().getByLabelText(label)), text),
+        tap: async text => testing.fireEvent.press((await see(text)).at(-1)),
+        quit() {
+            view.unmount();
+            app.account.close();
+            app.guest.queryClient.clear();
+        },
+    };
+}
