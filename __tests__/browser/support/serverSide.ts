@@ -8,6 +8,7 @@ import {grantSignIn} from '../../../server/src/services/accounts/signIns';
 import loadBundledData from '../../../server/src/services/loadBundledData';
 import {testEnvironment} from '../../support/testEnvironment';
 import {startTestServer} from '../../support/testServer';
+import {enter} from '../../support/testSession';
 
 export {formGroup} from '../../support/testServer';
 export {createThrowawayDatabase, loadBundledData};
@@ -30,6 +31,8 @@ export async function startBrowserServer(templateUrl, pagesFolder) {
     return {
         ...server,
         grantFor: account => grantSignIn(server.context, account.id),
+        /** Lets an account with no phone `like`, `pass` and `say` in a session. */
+        enter: (account, sessionId) => enter(server, account, sessionId),
         async createAccount(name) {
             const email = `${randomUUID().slice(0, 8)}@example.com`;
             return server.toAccount(await grantTestLogin(server.context, email, name), {email});
