@@ -9,6 +9,8 @@ export interface Hours {
 
 const MINUTE = 60_000;
 const DAY = 24 * 60 * MINUTE;
+/** `11:00-10:00` is more likely a slip for 10 PM than a night that lasts until ten. */
+const LONGEST_NIGHT = 7 * 60 * MINUTE;
 
 // These match the library's tidied text, where rules are parted by "; " or ", " and list items by ",".
 const TIME_SPAN = /(\d\d:\d\d)-(\d\d:\d\d)\+?/g;
@@ -32,6 +34,14 @@ function overrunOf(opens: string, closes: string): number {
     return closes <= opens ? toMilliseconds(closes) : Math.max(0, toMilliseconds(closes) - DAY);
 }
 
+/** The library reads "9-5" as twenty hours. */
+function isOnTwelveHourClock(text: string, tidied: string): boolean {
+    return (
+        !/:\d\d|\d\s*[ap]/i.test(text) &&
+        [...tidied.matchAll(TIME_SPAN)].some(([, opens = '', closes = '']) => closes <= opens && opens <= '12:00')
+    );
+}
+
 /** Where the library does not know the school or public holidays, the regular hours stand. */
 function parseLocally(text: string, locality: Locality): ParsedHours | null {
     const inTermTime = withoutHolidays(text, 'SH');
@@ -53,7 +63,8 @@ function listIntervals(written: ParsedHours, untilMidnight: ParsedHours, [from, 
         for (let midnight = firstMidnight; midnight <= end.getTime(); midnight += DAY) {
             const rule = untilMidnight.getMatchingRule(new Date(midnight - MINUTE));
             for (const [, opens = '', closes = ''] of written.prettifyValue({rule_index: rule}).matchAll(TIME_SPAN)) {
-                intervals.push([midnight, midnight + overrunOf(opens, closes)]);
+                const overrun = overrunOf(opens, closes);
+                (overrun > LONGEST_NIGHT ? hours.uncertain : intervals).push([midnight, midnight + overrun]);
             }
         }
     }
@@ -70,8 +81,11 @@ export function readHours(text: string, locality: Locality, days: Interval): Hou
         return null;
     }
     try {
-        // The library lets Saturday's rule erase the end of Friday night, so it is shown nothing past midnight.
         const tidied = written.prettifyValue();
+        if (isOnTwelveHourClock(text, tidied)) {
+            return null;
+        }
+        // The library lets Saturday's rule erase the end of Friday night, so it is shown nothing past midnight.
         const clipped = tidied.replace(TIME_SPAN, (_, opens: string, closes: string) =>
             overrunOf(opens, closes) ? `${opens}-24:00` : `${opens}-${closes}`,
         );

@@ -1,12 +1,13 @@
-import type {Area, CoverageGap} from '@noshnod/contract';
+import {limits, type Area, type CoverageGap} from '@noshnod/contract';
 import type {EntityManager} from 'typeorm';
 import Restaurant from '../../entities/Restaurant';
-import type {Point} from '../../rules/geometry';
+import {greatCircleKm, type Point} from '../../rules/geometry';
 import {findTowns} from './towns';
 
 const COVERED_WITHIN_KM = 3;
+const PLACES_FOR_AN_AREA = 10;
 
-/** The offered area is centered on the nearest place itself, so that no radius leaves it empty. */
+/** The offered area is centered on a place, so that no radius leaves it empty, and if possible not on a stray one. */
 export async function describeCoverageGap(manager: EntityManager, {lat, lon}: Point): Promise<CoverageGap> {
     const nearest = await manager
         .createQueryBuilder(Restaurant, 'place')
@@ -14,10 +15,13 @@ export async function describeCoverageGap(manager: EntityManager, {lat, lon}: Po
         .where('NOT retired')
         .orderBy('earth_vector(lat, lon) <-> earth_vector(:lat, :lon)')
         .setParameters({lat, lon})
-        .limit(1)
-        .getRawOne<Point>();
-    const [town] = nearest ? await findTowns(manager, [nearest]) : [];
-    return {nearestArea: nearest && town ? {label: town.town, ...nearest} : null};
+        .limit(limits.candidates)
+        .getRawMany<Point>();
+    const hasCompany = (place: Point): boolean =>
+        nearest.filter(other => greatCircleKm(place, other) < COVERED_WITHIN_KM).length >= PLACES_FOR_AN_AREA;
+    const center = nearest.find(hasCompany) ?? nearest[0];
+    const [town] = center ? await findTowns(manager, [center]) : [];
+    return {nearestArea: center && town ? {label: town.town, ...center} : null};
 }
 
 /** The labels of those areas that have restaurants around their center. */

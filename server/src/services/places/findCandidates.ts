@@ -82,7 +82,8 @@ export async function findCandidates(
     const candidates: Candidate[] = [];
     for (const cell of nearbyCells) {
         for (const {place, vector} of cell) {
-            const distanceKm = chordToArcKm(chordKm(origin, vector));
+            const chord = chordKm(origin, vector);
+            const distanceKm = chord > radiusKm ? Infinity : chordToArcKm(chord);
             if (distanceKm <= radiusKm) {
                 candidates.push({place, distanceKm, avgRating: ratings?.get(place.id) ?? null});
             }
