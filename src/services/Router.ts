@@ -51,6 +51,8 @@ export default class Router {
         navigator.onLaunch(() => {
             this.isLaunched = true;
             this.shown = null;
+            // Android never settles a command that it was given while it had no activity.
+            this.lastStep = Promise.resolve();
             this.schedule();
         });
         links.onIncoming(url => {
@@ -89,9 +91,12 @@ export default class Router {
         if (root !== 'tabs' || !destination) {
             return;
         }
-        this.waiting.setState(null, true);
         const isModal = destination.name === 'Groups/Join';
         await navigator.openInTab('Home', isModal ? [] : [destination]);
+        if (this.waiting.getState() !== destination) {
+            return;
+        }
+        this.waiting.setState(null, true);
         if (isModal) {
             navigator.showModal(destination);
         }

@@ -1,6 +1,6 @@
 import {closeCodes} from '@noshnod/contract';
 import {sessionId, snapshot} from './samples';
-import {phone, realtime, receivedOperations, setScene} from './scene';
+import {phone, realtime, receivedOperations, sendHeartbeat, setScene} from './scene';
 import {eventually, withoutDelay} from './time';
 
 setScene();
@@ -56,7 +56,14 @@ test('an operation unanswered for 15 seconds is resent on a new socket', async (
 test('an operation whose answer was in a lost frame is settled once the gap is noticed', async () => {
     await loseAcknowledgement();
     realtime.broadcast({type: 'update', sessionId, fromVersion: 2, toVersion: 2, events: [], answers: []});
-    realtime.broadcast({type: 'heartbeat', serverTime: Date.now()});
+    await eventually(() => expect(phone.unanswered).toEqual([]));
+});
+
+test('an operation that two heartbeats find unanswered is resent', async () => {
+    await loseAcknowledgement();
+    await sendHeartbeat();
+    expect(phone.socketStatus).toBe('live');
+    await sendHeartbeat();
     await eventually(() => expect(phone.unanswered).toEqual([]));
 });
 

@@ -2,7 +2,7 @@ import createMemoryDevice from '../../../dev/createMemoryDevice';
 import startStandIns from '../../../dev/standIns/startStandIns';
 import HeadlessPhone from './HeadlessPhone';
 import {group, sessionId, snapshot} from './samples';
-import {controlTime} from './time';
+import {controlTime, withoutDelay} from './time';
 
 export const ADA = 'ada@example.com';
 
@@ -30,6 +30,14 @@ export function setScene() {
         await phone.app.account.close();
         await standIns.stop();
     });
+}
+
+/** Resolves once the phone has it, which shows in the phone's idea of the server's clock. */
+export async function sendHeartbeat() {
+    const {clockOffsetMs} = phone.scope.socket;
+    const offset = clockOffsetMs.getState() + 1;
+    realtime.broadcast({type: 'heartbeat', serverTime: Date.now() + offset});
+    await withoutDelay(() => expect(clockOffsetMs.getState()).toBe(offset));
 }
 
 export const countCalls = routeName => api.calls.filter(name => name === routeName).length;

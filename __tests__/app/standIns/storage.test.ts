@@ -100,7 +100,7 @@ test.each(['{"cut off', '', 'null', '[{}]', '{"snapshot":7}'])(
 test('a damaged cache and no connection do not sign the user out', async () => {
     const like = await queueLike();
     await phone.restart({airplaneMode: true}, damage(isCache, '{"cut off'));
-    expect(phone.account.status).not.toBe('signedOut');
+    expect(phone.account.status).toBe('signedIn');
 
     phone.set({airplaneMode: false});
     await eventually(() => expect(receivedOperations()).toEqual([like]));
@@ -132,7 +132,7 @@ test('what a full disk missed is stored when the user comes back from freeing sp
     await phone.actions.sendMessage('Tacos?');
     phone.set({inBackground: true});
     phone.set({inBackground: false, diskFull: false});
-    await jest.advanceTimersByTimeAsync(60_000);
+    await jest.advanceTimersByTimeAsync(0);
 
     await phone.restart({airplaneMode: true});
     expect(phone.unanswered).toMatchObject([{text: 'Tacos?'}]);

@@ -27,7 +27,7 @@ export default class Account {
         private readonly toasts: Toasts,
     ) {}
 
-    /** Signs in from what the phone has stored. It waits for the network only if the stored profile is damaged. */
+    /** Signs in from what the phone has stored, without waiting for the network. */
     restore(): Promise<void> {
         return this.inTurn(async () => {
             const isRestored = await this.openStored().catch(() => false);
@@ -69,13 +69,13 @@ export default class Account {
 
     private async openStored(): Promise<boolean> {
         const secret = secretSchema.safeParse(parseJson(await this.device.secureStorage.read())).data;
-        const storage = secret && this.storageOf(secret.userId);
+        const storage = secret && this.storageOf(secret.user.id);
         // The iOS keychain outlives an uninstall, which should count as signing out.
         if (!secret || !storage || (await storage.keys()).length === 0) {
             return false;
         }
         const credentials = this.credentialsOf(secret.refreshToken, storage);
-        const user = (await storage.read('user', userSchema)) ?? (await credentials.refresh()).user;
+        const user = (await storage.read('user', userSchema)) ?? secret.user;
         await this.open(user, credentials, storage);
         return true;
     }

@@ -1,6 +1,7 @@
 import type {Group, ServerFrame, Snapshot, User} from '@noshnod/contract';
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import type {Device} from '../../definitions/Device';
+import type {Unsubscribe} from '../../definitions/Observed';
 import Queries from '../api/Queries';
 import type {Api} from '../api/request';
 import Socket from '../api/Socket';
@@ -21,9 +22,10 @@ export default class AccountScope {
     readonly outbox: Outbox;
     readonly sessions: Sessions;
     private readonly push: PushReceiver;
+    private stopWatchingAppState?: Unsubscribe;
 
     constructor(
-        device: Device,
+        private readonly device: Device,
         toasts: Toasts,
         readonly credentials: Credentials,
         readonly storage: AccountStorage,
@@ -45,9 +47,12 @@ export default class AccountScope {
         await this.sessions.restore();
         this.keepUser(this.user.getState());
         this.socket.open(deviceToken);
+        // Freeing space on a full disk takes the user out of the app and back.
+        this.stopWatchingAppState = this.device.isForeground.subscribe(() => this.outbox.storeMissed());
     }
 
     async close(): Promise<void> {
+        this.stopWatchingAppState?.();
         this.credentials.close();
         this.socket.close();
         this.sessions.close();
@@ -77,7 +82,7 @@ export default class AccountScope {
         for (const service of [this.sessions, this.outbox, this.queries, this.push]) {
             service.receive(frame);
         }
-        if (frame.type === 'ready' || frame.type === 'account.changed') {
+        if (frame.type === 'ready' || frame.type === 'resync' || frame.type === 'account.changed') {
             // After a failure, the stored profile stands until the next reconnect.
             this.change('getMe', {}).catch(() => undefined);
         }

@@ -1,4 +1,4 @@
-import {idSchema, type Grant} from '@noshnod/contract';
+import {userSchema, type Grant} from '@noshnod/contract';
 import {jwtDecode} from 'jwt-decode';
 import {z} from 'zod';
 import type {Device} from '../../definitions/Device';
@@ -7,8 +7,8 @@ import {request, type Api} from '../api/request';
 
 const EXPIRY_MARGIN = 0.9;
 
-/** What the keychain holds. */
-export const secretSchema = z.object({userId: idSchema, refreshToken: z.string()});
+/** What the keychain holds. `user` is as of the last refresh, and stands in for a stored profile that is damaged. */
+export const secretSchema = z.object({user: userSchema, refreshToken: z.string()});
 
 const hasStatus = (error: unknown, ...statuses: number[]): error is ApiError =>
     error instanceof ApiError && statuses.includes(error.status ?? 0);
@@ -64,9 +64,7 @@ export default class Credentials {
         this.refreshToken = refreshToken;
         if (!this.isClosed) {
             const {secureStorage, crashReports} = this.device;
-            await secureStorage
-                .write(JSON.stringify({userId: user.id, refreshToken}))
-                .catch(error => crashReports.report(error));
+            await secureStorage.write(JSON.stringify({user, refreshToken})).catch(error => crashReports.report(error));
         }
     }
 

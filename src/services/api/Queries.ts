@@ -9,6 +9,7 @@ import {
     type RouteReply,
     type RouteRequest,
     type ServerFrame,
+    type SessionEvent,
 } from '@noshnod/contract';
 import {QueryObserver, type Query} from '@tanstack/react-query';
 import type {Unsubscribe} from '../../definitions/Observed';
@@ -17,7 +18,11 @@ import {persistQueries} from './persistQueries';
 import {createQueryClient} from './queryClient';
 import type {Api} from './request';
 
-const outdatedByEvent: Partial<Record<ServerFrame['type'], RouteName[]>> = {
+const outdatedByEvent: Partial<Record<ServerFrame['type'] | SessionEvent['type'], RouteName[]>> = {
+    // These two also come when a server died before it could send the account's own events.
+    'session.ended': ['listGroups', 'listPastSessions'],
+    unsubscribed: ['listGroups'],
+    'swipe.undone': ['listHidden'],
     'session.started': ['listGroups'],
     'session.changed': ['listGroups', 'listPastSessions', 'getRecap', 'listRatings'],
     'group.changed': ['listGroups', 'listPastSessions', 'getRecap'],
@@ -71,13 +76,16 @@ export default class Queries {
     }
 
     receive(frame: ServerFrame): void {
-        if (frame.type === 'ready') {
+        if (frame.type === 'ready' || frame.type === 'resync') {
             void this.refresh(() => true);
         }
         if (frame.type === 'group.removed') {
             this.changeGroups(groups => groups.filter(group => group.id !== frame.groupId));
         }
-        this.refreshRoutes(outdatedByEvent[frame.type]);
+        for (const event of frame.type === 'update' ? frame.events : [frame]) {
+            const isHide = event.type === 'swipe.recorded' && event.swipe.hide;
+            this.refreshRoutes(isHide ? ['listHidden'] : outdatedByEvent[event.type]);
+        }
     }
 
     refreshAfter(change: RouteName): void {

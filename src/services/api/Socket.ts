@@ -8,9 +8,10 @@ import {TIMEOUT_MS} from './request';
 
 const FIRST_RETRY_MS = 250;
 const LONGEST_RETRY_MS = 30_000;
+const UNNOTICED_DROPS = 3;
 const LONGEST_SILENCE_MS = timings.heartbeatMs + TIMEOUT_MS;
 
-/** `offline` needs a failed attempt, so that a routine reconnect goes unnoticed. */
+/** `offline` needs a failed attempt or several drops in a row, so that a routine reconnect goes unnoticed. */
 export type SocketStatus = 'connecting' | 'live' | 'offline';
 
 interface Attempt {
@@ -71,6 +72,17 @@ export default class Socket {
         }
     }
 
+    /** Gives up on this connection. The next one's `ready` repairs whatever was lost on it. */
+    retryLater(): void {
+        if (this.status.getState() !== 'live' || this.failures >= UNNOTICED_DROPS) {
+            this.status.setState('offline');
+        }
+        this.hangUp();
+        const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
+        // The jitter spreads out the phones that a restarting server let go of together.
+        this.timer = setTimeout(() => this.connect(), (ceiling * (1 + Math.random())) / 2);
+    }
+
     private async connect(): Promise<void> {
         this.hangUp();
         const attempt: Attempt = {};
@@ -92,6 +104,8 @@ export default class Socket {
                     this.credentials.distrust(accessToken);
                 }
                 if (this.attempt === attempt) {
+                    // Coming straight back would push out another of the account's sockets, and so on forever.
+                    this.failures = code === closeCodes.tooManySockets ? Infinity : this.failures;
                     this.retryLater();
                 }
             },
@@ -106,8 +120,11 @@ export default class Socket {
         this.expectFrameWithin(LONGEST_SILENCE_MS);
         if (frame.type === 'ready' || frame.type === 'heartbeat') {
             this.clockOffsetMs.setState(frame.serverTime - Date.now());
-            this.failures = 0;
             this.status.setState('live');
+        }
+        // A greeting proves little: a server in trouble may greet every socket, and then close it.
+        if (frame.type === 'heartbeat' || (frame.type === 'update' && frame.answers.length > 0)) {
+            this.failures = 0;
         }
         this.onFrame(frame);
     }
@@ -116,16 +133,6 @@ export default class Socket {
         clearTimeout(this.timer);
         this.giveUpAt = Date.now() + milliseconds;
         this.timer = setTimeout(() => this.retryLater(), milliseconds);
-    }
-
-    private retryLater(): void {
-        if (this.status.getState() !== 'live') {
-            this.status.setState('offline');
-        }
-        this.hangUp();
-        const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-        // The jitter spreads out the phones that a restarting server let go of together.
-        this.timer = setTimeout(() => this.connect(), (ceiling * (1 + Math.random())) / 2);
     }
 
     private hangUp(): void {

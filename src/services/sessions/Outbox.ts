@@ -14,6 +14,7 @@ export default class Outbox {
     /** Oldest first. */
     readonly entries = createStore<readonly OutboxEntry[]>(() => []);
     private readonly unstoredIds = new Set<string>();
+    private oldestAtLastHeartbeat?: OutboxEntry;
 
     constructor(
         private readonly storage: AccountStorage,
@@ -45,8 +46,13 @@ export default class Outbox {
         const others = earlier.filter(other => other.operation.clientId !== operation.clientId);
         this.entries.setState([...others, entry], true);
         this.socket.send(operation);
-        const missedByFullDisk = others.filter(other => this.unstoredIds.has(other.operation.clientId));
-        await Promise.all([...missedByFullDisk, entry].map(unstored => this.store(unstored)));
+        await Promise.all([this.storeMissed(), this.store(entry)]);
+    }
+
+    /** Tries again to store what a full disk could not take. */
+    async storeMissed(): Promise<void> {
+        const missed = this.entries.getState().filter(({operation}) => this.unstoredIds.has(operation.clientId));
+        await Promise.all(missed.map(entry => this.store(entry)));
     }
 
     retry(clientId: string): void {
@@ -77,9 +83,20 @@ export default class Outbox {
     receive(frame: ServerFrame): void {
         if (frame.type === 'ready') {
             this.unanswered().forEach(({operation}) => this.socket.send(operation));
+        } else if (frame.type === 'heartbeat') {
+            this.noticeLostAnswer();
         } else if ((frame.type === 'update' || frame.type === 'answers') && frame.answers.length > 0) {
             this.settle(new Map(frame.answers.map(answer => [answer.clientId, answer])));
         }
+    }
+
+    /** An answer that changes no version leaves no gap when it is lost. */
+    private noticeLostAnswer(): void {
+        const [oldest] = this.unanswered();
+        if (oldest && oldest === this.oldestAtLastHeartbeat) {
+            this.socket.retryLater();
+        }
+        this.oldestAtLastHeartbeat = oldest;
     }
 
     private settle(answers: Map<string, Answer>): void {

@@ -3,6 +3,7 @@ import {replaceEqualDeep} from '@tanstack/react-query';
 import throttle from 'lodash/throttle';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
+import {shallow} from 'zustand/vanilla/shallow';
 import {applyEvent} from '../../entities/applyEvent';
 import {keepOlderPages, newestPage} from '../../entities/chat';
 import {topCardIds} from '../../entities/deck';
@@ -45,6 +46,12 @@ export default class SessionReplica {
         this.parts.socket.send({type: 'subscribe', sessionId: this.id});
     }
 
+    askAgainIfWaiting(): void {
+        if (this.isAwaitingSnapshot && !this.state.getState().denial) {
+            this.subscribe();
+        }
+    }
+
     /** For changes that no event describes: names, photos, blocks and deleted accounts. */
     reload(): void {
         this.snapshot &&= {...this.snapshot, ...newestPage(this.snapshot)};
@@ -67,13 +74,14 @@ export default class SessionReplica {
         }
     }
 
-    receiveUpdate({fromVersion, toVersion, events}: Update): void {
+    receiveUpdate({fromVersion, toVersion, events, answers}: Update): void {
         if (this.isAwaitingSnapshot) {
             return;
         }
-        if (fromVersion !== this.snapshot?.version || events.some(event => event.type === 'deck.replaced')) {
-            this.subscribe();
-        } else if (toVersion !== fromVersion) {
+        if (fromVersion !== this.snapshot?.version) {
+            // The lost frame may have held answers too, which a snapshot alone would not bring back.
+            this.parts.socket.retryLater();
+        } else if (toVersion !== fromVersion || answers.length > 0) {
             this.advanceTo({...events.reduce(applyEvent, this.snapshot), version: toVersion});
         }
     }
@@ -110,7 +118,10 @@ export default class SessionReplica {
         if (this.bookmarks.pinnedIds.length > 0) {
             this.bookmarks = {...this.bookmarks, pinnedIds: topCardIds(view.cards)};
         }
-        this.state.setState(state => ({view: replaceEqualDeep(state.view, view), denial: null}));
+        const held = this.state.getState().view;
+        // Arrays are compared by index, so a deck that has moved on would have every card copied.
+        const base = shallow(held?.cards, view.cards) ? held : {...held, cards: view.cards};
+        this.state.setState({view: replaceEqualDeep(base, view), denial: null});
     }
 
     close(): void {

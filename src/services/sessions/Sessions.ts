@@ -44,8 +44,11 @@ export default class Sessions {
     receive(frame: ServerFrame): void {
         switch (frame.type) {
             case 'ready':
+            case 'resync':
                 this.replicas.forEach(replica => replica.subscribe());
                 return frame.activeSessionIds.forEach(sessionId => this.get(sessionId));
+            case 'heartbeat':
+                return this.replicas.forEach(replica => replica.askAgainIfWaiting());
             case 'session.started':
                 // A member who was turned away earlier may have been added now.
                 this.replicas.get(frame.sessionId)?.subscribe();
