@@ -19,6 +19,14 @@ export default class TestPhone {
         return this.account.id;
     }
 
+    /** Resolves once the app has connected and registered its device, so that it misses no notification. */
+    async signIn(grant) {
+        await Promise.all([
+            this.page.waitForResponse('**/devices'),
+            this.page.evaluate(given => window.phone.signIn(given), grant),
+        ]);
+    }
+
     /** Calls a route as this account from outside the phone, so also in airplane mode. */
     api(routeName, input?) {
         return this.account.call(routeName, input);

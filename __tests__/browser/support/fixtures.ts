@@ -69,7 +69,7 @@ export const test = base.extend<{openPhone(options?: PhoneOptions): Promise<Test
             await phone.page.goto(`${server.url}/phone.html`);
             await phone.set(describeSystem(options));
             if (!signedOut) {
-                await phone.page.evaluate(grant => window.phone.signIn(grant), await server.grantFor(account));
+                await phone.signIn(await server.grantFor(account));
             }
             return phone;
         });

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useStore} from 'zustand';
 import Icon from '../Icon';
 import Handoffs from './Handoffs';
@@ -12,16 +12,20 @@ type Props = {id: string};
 /** A phone, with its controls beside it. */
 export default function Station({id}: Props): ReactElement {
     const phone = useStore(loadedPhones, phones => phones[id]);
+    const [isRestarting, setIsRestarting] = useState(false);
     const name = `Phone ${id}`;
+
+    function takeControl(frame: HTMLIFrameElement): void {
+        const frameWindow = frame.contentDocument?.defaultView;
+        frameWindow?.addEventListener('beforeunload', () => setIsRestarting(true));
+        loadedPhones.setState({[id]: frameWindow?.phone});
+        setIsRestarting(false);
+    }
 
     return (
         <section className="station" aria-label={name}>
-            <iframe
-                title={name}
-                src={`phone.html?id=${id}`}
-                onLoad={event => loadedPhones.setState({[id]: event.currentTarget.contentDocument?.defaultView?.phone})}
-            />
-            <div className="controls">
+            <iframe title={name} src={`phone.html?id=${id}`} onLoad={event => takeControl(event.currentTarget)} />
+            <div className="controls" inert={isRestarting}>
                 <div className="heading">
                     <h2>{name}</h2>
                     <button aria-label={`Remove ${name}`} title="Remove and erase" onClick={() => removePhone(id)}>

@@ -46,11 +46,7 @@ export default class BrowserPhone {
 
     async signIn(grant: Grant): Promise<void> {
         this.openApp();
-        const {account} = this.app!;
-        if (account.state.getState().status === 'restoring') {
-            await new Promise(resolve => account.state.subscribe(resolve));
-        }
-        await account.accept(grant);
+        await this.app!.account.accept(grant);
     }
 
     openLink(url: string): void {

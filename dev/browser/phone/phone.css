@@ -37,6 +37,11 @@ body:has([data-large-text='true']) :is([dir='auto'], select):not([style*='FontAw
     zoom: 1.35;
 }
 
+/* On a phone, a multiline field grows with its text. */
+textarea {
+    field-sizing: content;
+}
+
 .status-bar {
     display: flex;
     flex: none;
