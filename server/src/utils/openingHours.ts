@@ -24,14 +24,19 @@ function toLocation({countryCode, territory, lat, lon}: Locality): Location {
     return location as unknown as Location;
 }
 
-/** Null for unreadable text, and for holidays that are unknown in the locality. Without one, only syntax is checked. */
-export function parseHours(text: string, locality?: Locality): ParsedHours | null {
+/** Throws on unreadable text, and on holidays that are unknown in the locality. Without one, only syntax is checked. */
+export function parseHours(text: string, locality?: Locality): ParsedHours {
+    // Leading separators take the library exponential time.
+    return new OpeningHours(text.replace(/^[\s;]+/, ''), locality ? toLocation(locality) : null);
+}
+
+/** Runs synchronous work with the library, and gives null if it throws. */
+export function attempt<Result>(work: () => Result): Result | null {
     /* eslint-disable no-console -- The library prints some of what it throws, and has no option against it. */
     const printError = console.error;
     console.error = () => {};
     try {
-        // Leading separators take the library exponential time.
-        return new OpeningHours(text.replace(/^[\s;]+/, ''), locality ? toLocation(locality) : null);
+        return work();
     } catch {
         return null;
     } finally {

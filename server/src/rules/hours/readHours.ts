@@ -1,4 +1,4 @@
-import {parseHours, type Locality, type ParsedHours} from '../../utils/openingHours';
+import {attempt, parseHours, type Locality, type ParsedHours} from '../../utils/openingHours';
 import type {Interval} from './intervals';
 
 export interface Hours {
@@ -42,16 +42,6 @@ function isOnTwelveHourClock(text: string, tidied: string): boolean {
     );
 }
 
-/** Where the library does not know the school or public holidays, the regular hours stand. */
-function parseLocally(text: string, locality: Locality): ParsedHours | null {
-    const inTermTime = withoutHolidays(text, 'SH');
-    return (
-        parseHours(text, locality) ??
-        parseHours(inTermTime, locality) ??
-        parseHours(withoutHolidays(inTermTime, 'PH'), locality)
-    );
-}
-
 function listIntervals(written: ParsedHours, untilMidnight: ParsedHours, [from, until]: Interval): Hours {
     const hours: Hours = {open: [], uncertain: []};
     for (const [start, end, isUncertain] of untilMidnight.getOpenIntervals(new Date(from), new Date(until))) {
@@ -76,24 +66,20 @@ function listIntervals(written: ParsedHours, untilMidnight: ParsedHours, [from, 
  * written as if it were UTC. The intervals come in no order, and may overlap.
  */
 export function readHours(text: string, locality: Locality, days: Interval): Hours | null {
-    const written = parseHours(text);
-    if (!written) {
+    const written = attempt(() => parseHours(text));
+    const tidied = attempt(() => written?.prettifyValue());
+    if (!written || !tidied || isOnTwelveHourClock(text, tidied)) {
         return null;
     }
-    try {
-        const tidied = written.prettifyValue();
-        if (isOnTwelveHourClock(text, tidied)) {
-            return null;
-        }
-        // The library lets Saturday's rule erase the end of Friday night, so it is shown nothing past midnight.
-        const clipped = tidied.replace(TIME_SPAN, (_, opens: string, closes: string) =>
-            overrunOf(opens, closes) ? `${opens}-24:00` : `${opens}-${closes}`,
-        );
-        const isPlain = clipped === tidied && !NEEDS_LOCALITY.test(tidied);
-        const untilMidnight = isPlain ? written : parseLocally(clipped, locality);
-        return untilMidnight && listIntervals(written, untilMidnight, days);
-    } catch {
-        // Some text parses and then fails on certain dates.
-        return null;
-    }
+    // The library lets Saturday's rule erase the end of Friday night, so it is shown nothing past midnight.
+    const clipped = tidied.replace(TIME_SPAN, (_, opens: string, closes: string) =>
+        overrunOf(opens, closes) ? `${opens}-24:00` : `${opens}-${closes}`,
+    );
+    const read = (rules: string): Hours | null => {
+        const isAsWritten = rules === tidied && !NEEDS_LOCALITY.test(rules);
+        return attempt(() => listIntervals(written, isAsWritten ? written : parseHours(rules, locality), days));
+    };
+    // Where the library does not know the school or public holidays, the regular hours stand.
+    const inTermTime = withoutHolidays(clipped, 'SH');
+    return read(clipped) ?? read(inTermTime) ?? read(withoutHolidays(inTermTime, 'PH'));
 }
