@@ -2,9 +2,12 @@ import {z} from 'zod';
 import {clientIdSchema, countCodePoints, idSchema, instantSchema, optionalText, requiredText} from './fields';
 import {limits} from './limits';
 
+// Any alphabet is welcome. No mail confirms an address, so this catches slips such as "ada@example,com".
+const EMAIL = /^[^\s@",]+@[^\s@,.]+(\.[^\s@,.]+)+$/;
+
 export const emailSchema = requiredText(limits.emailLength, 'Enter your email address.')
     .toLowerCase()
-    .pipe(z.email({pattern: z.regexes.unicodeEmail, error: 'Enter an email address like name@example.com.'}));
+    .pipe(z.email({pattern: EMAIL, error: 'Enter an email address like name@example.com.'}));
 
 export const passwordSchema = z
     .string()
