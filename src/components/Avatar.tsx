@@ -1,7 +1,9 @@
 import type {ReactElement} from 'react';
 import {Image, StyleSheet, View} from 'react-native';
+import {initialsOf} from '../entities/initials';
 import {useDevice} from '../hooks/useScreenContext';
 import {radii} from '../styles/theme';
+import Emblem from './Emblem';
 import Text from './Text';
 
 interface Props {
@@ -16,15 +18,13 @@ interface Props {
 // Dark enough for white initials, in both themes.
 const TINTS = ['#B4451F', '#96600B', '#9D3B63', '#6B4FA8', '#2A6A9B', '#1D6F75', '#7A5442', '#A8323E'];
 
-function initialsOf(name: string): string {
-    const [first = '', ...others] = name.split(/\s+/).map(([letter = '']) => letter);
-    return (first + (others.at(-1) ?? '')).toUpperCase();
-}
-
 // @rneui's Avatar needs StyleSheet.absoluteFillObject, which React Native no longer has.
 export default function Avatar({person, size = 40, square, previewUri}: Props): ReactElement {
     const {serverUrl} = useDevice().settings;
     const uri = previewUri ?? (person.photoUrl && serverUrl + person.photoUrl);
+    if (!uri && !person.displayName?.trim()) {
+        return <Emblem icon="user" size={size} />;
+    }
     const backgroundColor = TINTS[parseInt(person.id.slice(-2), 16) % TINTS.length];
     return (
         <View

@@ -7,7 +7,8 @@ import type {IconName} from './Icon';
 import Text from './Text';
 
 interface Props {
-    icon: IconName;
+    /** Or a picture in its place. */
+    icon: IconName | ReactElement;
     title: string;
     message?: string;
     /** Buttons for what to do next. */
@@ -19,7 +20,7 @@ export default function EmptyState({icon, title, message, children}: Props): Rea
     const styles = useStyles();
     return (
         <View style={styles.box}>
-            <Emblem icon={icon} size={60} fill="background" />
+            {typeof icon === 'string' ? <Emblem icon={icon} size={60} fill="background" /> : icon}
             <Text variant="heading" centered>
                 {title}
             </Text>

@@ -9,7 +9,7 @@ interface Props {
     message: string;
     tone?: Tone;
     icon?: IconName;
-    /** Compact buttons, under the message. */
+    /** Compact buttons: beside the message where there is room, and otherwise under it. */
     children?: ReactNode;
 }
 
@@ -30,8 +30,23 @@ export default function HintBox({message, tone = 'neutral', icon = 'info-circle'
 }
 
 const styles = StyleSheet.create({
-    box: {padding: spacing.md, gap: spacing.sm, borderRadius: radii.box},
-    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    box: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        justifyContent: 'flex-end',
+        padding: spacing.md,
+        gap: spacing.sm,
+        borderRadius: radii.box,
+    },
+    line: {flexGrow: 1, flexShrink: 1, flexBasis: 230, flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     message: {flex: 1},
-    actions: {flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'flex-end', gap: spacing.sm},
+    actions: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        justifyContent: 'flex-end',
+        gap: spacing.sm,
+        maxWidth: '100%',
+        marginVertical: -spacing.xs,
+    },
 });

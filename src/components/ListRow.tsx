@@ -10,6 +10,8 @@ import Touchable from './Touchable';
 interface Props {
     title: string;
     subtitle?: string;
+    /** A pill under the title, where it takes no room from a long one. */
+    badge?: ReactNode;
     icon?: IconName;
     /** In place of the icon: an avatar or a picture. */
     leading?: ReactNode;
@@ -32,6 +34,7 @@ interface Props {
 export default function ListRow({
     title,
     subtitle,
+    badge,
     icon,
     leading,
     detail,
@@ -61,6 +64,7 @@ export default function ListRow({
                         {subtitle}
                     </Text>
                 )}
+                {badge ? <View style={styles.badge}>{badge}</View> : null}
             </ListItem.Content>
             {detail}
             {isCheckbox && <CheckMark isChecked={isChecked} />}
@@ -98,7 +102,7 @@ const styles = StyleSheet.create({
         backgroundColor: 'transparent',
     },
     line: {flexDirection: 'row', alignItems: 'center'},
-    below: {paddingBottom: spacing.sm},
+    below: {paddingBottom: spacing.md},
     main: {
         flex: 1,
         flexDirection: 'row',
@@ -109,6 +113,8 @@ const styles = StyleSheet.create({
     },
     icon: {width: spacing.xl, alignItems: 'center'},
     words: {alignItems: 'stretch'},
-    title: {fontWeight: '500'},
+    // A name in a right-to-left script stays beside its picture.
+    title: {fontWeight: '500', textAlign: 'left'},
+    badge: {flexDirection: 'row', marginTop: 2},
     actions: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginLeft: spacing.sm},
 });

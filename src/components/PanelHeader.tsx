@@ -15,7 +15,7 @@ export default function PanelHeader({title, subtitle, leading, trailing}: Props)
         <View style={styles.header}>
             {leading}
             <View style={styles.words}>
-                <Text variant="heading" numberOfLines={3}>
+                <Text variant="heading" numberOfLines={3} style={styles.title}>
                     {title}
                 </Text>
                 <Text variant="caption" color="muted">
@@ -29,5 +29,6 @@ export default function PanelHeader({title, subtitle, leading, trailing}: Props)
 
 const styles = StyleSheet.create({
     header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    words: {flex: 1},
+    words: {flex: 1, gap: 2},
+    title: {textAlign: 'left'},
 });

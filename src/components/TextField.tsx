@@ -30,12 +30,13 @@ export default function TextField({
     const [isFocused, setIsFocused] = useState(false);
     useAnnouncement(error);
     const remark = error ?? hint;
+    const borderColor = error ? colors.error : colors[isFocused ? 'primary' : 'outline'];
     return (
         <View style={styles.field}>
             <Text variant="label" aria-hidden>
                 {label}
             </Text>
-            <View style={[styles.box, isFocused && styles.focused, !!error && styles.invalid]}>
+            <View style={[styles.box, {borderColor}, isFocused && {boxShadow: `0 0 0 1px ${borderColor}`}]}>
                 <TextInput
                     aria-label={label}
                     accessibilityHint={remark}
@@ -71,11 +72,8 @@ const useStyles = makeStyles(({colors}) => ({
         alignItems: 'center',
         borderWidth: 1,
         borderRadius: radii.control,
-        borderColor: colors.outline,
         backgroundColor: colors.surface,
     },
-    focused: {borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}`},
-    invalid: {borderColor: colors.error},
     input: {
         flex: 1,
         minWidth: 0,

@@ -9,13 +9,15 @@ import ToastCard from './ToastCard';
 
 /** Only the screen in front shows toasts, so those that arrive in the background wait for the user's return. */
 export default function ToastStack(): ReactElement | null {
-    const toasts = useObserved(useApp().toasts.shown);
+    const app = useApp();
+    const toasts = useObserved(app.toasts.shown);
     const isInFront = useIsInFront();
     if (!isInFront || toasts.length === 0) {
         return null;
     }
+    const hasPanelTabs = app.device.navigator.visible.getState()?.name === 'Sessions/Show';
     return (
-        <SafeAreaView edges={['top']} style={styles.stack}>
+        <SafeAreaView edges={['top']} style={[styles.stack, hasPanelTabs && styles.underPanelTabs]}>
             {toasts.map(toast => (
                 <ToastCard key={toast.id} toast={toast} />
             ))}
@@ -24,13 +26,14 @@ export default function ToastStack(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-    // Low enough to leave a session's Deck, Matches and Chat tabs within reach.
     stack: {
         position: 'absolute',
-        top: 64,
+        top: spacing.sm,
         left: spacing.md,
         right: spacing.md,
         gap: spacing.sm,
         pointerEvents: 'box-none',
     },
+    // Low enough to leave a session's Deck, Matches and Chat tabs within reach.
+    underPanelTabs: {top: 64},
 });

@@ -2,6 +2,9 @@ const HARMLESS = [
     // Chromium's own lines about requests that a test makes fail.
     /^Failed to load resource: /,
     /^WebSocket connection to '.*' failed/,
+    // The action sheet asks for two things that only a phone has.
+    /^Animated: `useNativeDriver` is not supported/,
+    /^BackHandler is not supported on web/,
 ];
 
 /** Adds to `complaints` whatever the context's pages throw, or log as an error or a warning. */
