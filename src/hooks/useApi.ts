@@ -23,6 +23,9 @@ type MutationOptions<Name extends RouteName> = Omit<
 export type ApiQuery<Data> = UseQueryResult<Data, ApiError>;
 export type ApiMutation<Name extends RouteName> = UseMutationResult<RouteReply<Name>, ApiError, RouteRequest<Name>>;
 
+/** For reads whose every change the socket tells of, so that opening a screen need not fetch them again. */
+export const KEPT_FRESH = {staleTime: Infinity};
+
 export function useApiQuery<Name extends RouteName, Data = RouteReply<Name>>(
     name: Name,
     input: RouteRequest<Name>,

@@ -1,8 +1,5 @@
 import type {Group} from '@noshnod/contract';
-import {useApiQuery, type ApiQuery} from './useApi';
-
-// The socket tells of every change to a group, so opening a screen need not fetch them again.
-const KEPT_FRESH = {staleTime: Infinity};
+import {KEPT_FRESH, useApiQuery, type ApiQuery} from './useApi';
 
 export function useGroups(): ApiQuery<Group[]> {
     return useApiQuery('listGroups', {}, {...KEPT_FRESH, select: ({groups}) => groups});

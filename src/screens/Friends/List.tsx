@@ -1,12 +1,53 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import {SectionList, StyleSheet} from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import {friendSections} from '../../entities/friends';
+import {useFriends} from '../../hooks/useFriends';
+import {useNavigation, useTopBarButton} from '../../hooks/useNavigation';
+import {usePersonMenu} from '../../hooks/usePersonMenu';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {spacing} from '../../styles/theme';
+import PersonRow from './parts/PersonRow';
 
-// UNBUILT
 export default function FriendsList(): ReactElement {
+    const navigation = useNavigation();
+    const friendships = useFriends();
+    const refreshControl = usePullToRefresh(friendships.refetch);
+    const showPersonMenu = usePersonMenu();
+    const search = (): void => navigation.showModal('Friends/Search', {});
+    useTopBarButton({label: 'Find friends', icon: 'user-plus'}, search);
     return (
-        <ScrollScreen>
-            <Text>Friends/List</Text>
-        </ScrollScreen>
+        <Screen>
+            <SectionList
+                sections={friendships.data ? friendSections(friendships.data) : []}
+                renderSectionHeader={({section}) => <SectionTitle>{section.title}</SectionTitle>}
+                renderItem={({item, section}) => (
+                    <PersonRow person={item} relation={section.key} onPress={showPersonMenu} />
+                )}
+                ListEmptyComponent={
+                    <QueryView query={friendships}>
+                        {() => (
+                            <EmptyState
+                                icon="user-friends"
+                                title="No friends yet"
+                                message="Add the people you eat with, then invite them to any group in a tap.">
+                                <Button title="Find a friend" icon="search" onPress={search} />
+                            </EmptyState>
+                        )}
+                    </QueryView>
+                }
+                stickySectionHeadersEnabled={false}
+                refreshControl={refreshControl}
+                contentContainerStyle={styles.content}
+            />
+        </Screen>
     );
 }
+
+const styles = StyleSheet.create({
+    content: {paddingTop: spacing.sm, paddingBottom: spacing.xl},
+});

@@ -1,12 +1,34 @@
-import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import {useState, type ReactElement} from 'react';
+import FormScreen from '../../components/FormScreen';
+import IconButton from '../../components/IconButton';
+import Inset from '../../components/Inset';
+import QueryView from '../../components/QueryView';
+import TextField from '../../components/TextField';
+import {usePeopleSearch} from '../../hooks/usePeopleSearch';
+import SearchResults from './parts/SearchResults';
 
-// UNBUILT
 export default function FriendsSearch(): ReactElement {
+    const [text, setText] = useState('');
+    const search = usePeopleSearch(text);
     return (
-        <ScrollScreen>
-            <Text>Friends/Search</Text>
-        </ScrollScreen>
+        <FormScreen>
+            <Inset>
+                <TextField
+                    label="Name or email"
+                    hint="Part of a name will do. An email address must be exact."
+                    value={text}
+                    onChangeText={setText}
+                    autoFocus
+                    autoCapitalize="none"
+                    autoCorrect={false}
+                    autoComplete="off"
+                    enterKeyHint="search"
+                    accessory={
+                        !!text && <IconButton icon="times-circle" size={16} label="Clear" onPress={() => setText('')} />
+                    }
+                />
+            </Inset>
+            {search && <QueryView query={search}>{({users}) => <SearchResults users={users} />}</QueryView>}
+        </FormScreen>
     );
 }
