@@ -14,6 +14,8 @@ export function describeDatabase(url: string): DataSource {
         installExtensions: false,
         connectTimeoutMS: 10_000,
         applicationName: 'noshnod',
+        // Without this, a query to a database host that has vanished would hold its connection forever.
+        extra: {keepAlive: true, keepAliveInitialDelayMillis: 10_000},
     });
 }
 
@@ -36,10 +38,19 @@ export async function exclusively<Result>(db: DataSource, name: string, work: ()
     });
 }
 
+/** In any other encoding, PostgreSQL would miscount or refuse the names and messages that people type. */
+async function requireUtf8(db: DataSource): Promise<void> {
+    const [{server_encoding: encoding}] = await db.query('SHOW server_encoding');
+    if (encoding !== 'UTF8') {
+        throw new OperatorError(`The database is encoded in ${encoding}: make one with createdb -E UTF8 -T template0.`);
+    }
+}
+
 /** Connects, and brings the schema up to date. */
 export async function openDatabase(url: string): Promise<DataSource> {
     const db = await connect(describeDatabase(url), url);
     try {
+        await requireUtf8(db);
         await exclusively(db, 'migrations', () => db.runMigrations());
     } catch (error) {
         await db.destroy();
