@@ -1,8 +1,12 @@
-import type {Group, SessionSummary} from '@noshnod/contract';
+import {limits, type Group, type SessionSummary} from '@noshnod/contract';
 import {listOf} from './wording';
 
 export function activeSessionOf({latestSession}: Group): SessionSummary | null {
     return latestSession?.status === 'active' ? latestSession : null;
+}
+
+export function seatsLeft({members}: Group): number {
+    return limits.groupMembers - members.length;
 }
 
 export function memberName({members}: Group, userId: string): string {

@@ -13,3 +13,8 @@ export function isDropped({participants}: Pick<Snapshot, 'participants'>, userId
 export function findPerson({people}: Pick<Snapshot, 'people'>, id: string): Person {
     return people.find(person => person.id === id) ?? {id, displayName: 'Someone', photoUrl: null};
 }
+
+/** Any participant can, once the server has not heard from the host for long enough. */
+export function canTakeOver({session}: Pick<Snapshot, 'session'>, userId: string, now: number): boolean {
+    return session.status === 'active' && session.hostId !== userId && now >= Date.parse(session.takeOverAt);
+}

@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import type {ScreenParams} from '../../definitions/Screens';
+import FriendPicker from './parts/FriendPicker';
+import WithGroup from './parts/WithGroup';
 
-// UNBUILT
-export default function GroupsAddFriends(): ReactElement {
-    return (
-        <ScrollScreen>
-            <Text>Groups/AddFriends</Text>
-        </ScrollScreen>
-    );
+type Props = ScreenParams['Groups/AddFriends'];
+
+export default function GroupsAddFriends({groupId}: Props): ReactElement {
+    return <WithGroup groupId={groupId}>{group => <FriendPicker group={group} />}</WithGroup>;
 }

@@ -1,12 +1,19 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import FormScreen from '../../components/FormScreen';
+import {useApiMutation} from '../../hooks/useApi';
+import {useEnterGroup} from '../../hooks/useEnterGroup';
+import NameForm from './parts/NameForm';
 
-// UNBUILT
 export default function GroupsNew(): ReactElement {
+    const creation = useApiMutation('createGroup', {onSuccess: useEnterGroup()});
     return (
-        <ScrollScreen>
-            <Text>Groups/New</Text>
-        </ScrollScreen>
+        <FormScreen>
+            <NameForm
+                hint="Such as Lunch crew or Date night. Next, you'll get a code to invite people with."
+                submitTitle="Create"
+                request={creation}
+                onSubmit={name => creation.mutate({name})}
+            />
+        </FormScreen>
     );
 }

@@ -1,12 +1,28 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import FormScreen from '../../components/FormScreen';
+import type {ScreenParams} from '../../definitions/Screens';
+import {useApiMutation} from '../../hooks/useApi';
+import {useNavigation} from '../../hooks/useNavigation';
+import NameForm from './parts/NameForm';
+import WithGroup from './parts/WithGroup';
 
-// UNBUILT
-export default function GroupsRename(): ReactElement {
+type Props = ScreenParams['Groups/Rename'];
+
+export default function GroupsRename({groupId}: Props): ReactElement {
+    const renaming = useApiMutation('renameGroup', {onSuccess: useNavigation().close});
     return (
-        <ScrollScreen>
-            <Text>Groups/Rename</Text>
-        </ScrollScreen>
+        <WithGroup groupId={groupId}>
+            {group => (
+                <FormScreen>
+                    <NameForm
+                        name={group.name}
+                        hint="Every member will see the new name."
+                        submitTitle="Save"
+                        request={renaming}
+                        onSubmit={name => renaming.mutate({groupId, name})}
+                    />
+                </FormScreen>
+            )}
+        </WithGroup>
     );
 }

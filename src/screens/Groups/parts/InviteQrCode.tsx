@@ -1,0 +1,28 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import Text from '../../../components/Text';
+import {radii, spacing} from '../../../styles/theme';
+
+interface Props {
+    link: string;
+}
+
+/** Black on white in both themes, since not every camera reads the inverse. */
+export default function InviteQrCode({link}: Props): ReactElement {
+    return (
+        <View style={styles.column}>
+            <View accessible role="img" aria-label="QR code of the invitation" style={styles.frame}>
+                <QRCode value={link} size={208} quietZone={30} />
+            </View>
+            <Text variant="caption" color="muted" centered>
+                Scan it with a phone's camera to join.
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    column: {alignItems: 'center', gap: spacing.sm},
+    frame: {borderRadius: radii.control, overflow: 'hidden'},
+});

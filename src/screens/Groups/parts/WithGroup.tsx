@@ -1,0 +1,36 @@
+import type {Group} from '@noshnod/contract';
+import type {ReactElement} from 'react';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import QueryView from '../../../components/QueryView';
+import ScrollScreen from '../../../components/ScrollScreen';
+import {useGroup} from '../../../hooks/useGroups';
+import {useNavigation} from '../../../hooks/useNavigation';
+
+interface Props {
+    groupId: string;
+    children(group: Group): ReactElement;
+}
+
+/** Shows a group's screen for as long as the user is a member. Until and after that, it is the screen itself. */
+export default function WithGroup({groupId, children}: Props): ReactElement {
+    const navigation = useNavigation();
+    const group = useGroup(groupId);
+    if (group.data) {
+        return children(group.data);
+    }
+    return (
+        <ScrollScreen>
+            <QueryView query={group}>
+                {() => (
+                    <EmptyState
+                        icon="door-open"
+                        title="You're no longer in this group"
+                        message="To come back, ask its owner for an invitation.">
+                        <Button title="Go to Home" onPress={() => navigation.openInTab('Home', [])} />
+                    </EmptyState>
+                )}
+            </QueryView>
+        </ScrollScreen>
+    );
+}
