@@ -1,0 +1,28 @@
+import type {RestaurantLabel, SessionSummary} from '@noshnod/contract';
+import type {ReactElement} from 'react';
+import CuisineArt from '../../../components/CuisineArt';
+import Icon from '../../../components/Icon';
+import Panel from '../../../components/Panel';
+import PanelHeader from '../../../components/PanelHeader';
+import {describeCompany} from '../../../entities/sessionSummaries';
+import {useNavigation} from '../../../hooks/useNavigation';
+
+interface Props {
+    session: SessionSummary;
+    place: RestaurantLabel;
+}
+
+export default function DecisionCard({session, place}: Props): ReactElement {
+    const navigation = useNavigation();
+    const screen = session.status === 'active' ? 'Sessions/Decision' : 'History/Show';
+    return (
+        <Panel onPress={() => navigation.push(screen, {sessionId: session.id})}>
+            <PanelHeader
+                leading={<CuisineArt place={place} size={48} />}
+                title={`Going to ${place.name}`}
+                subtitle={describeCompany(session.groupName, place)}
+                trailing={<Icon name="chevron-right" size={13} color="outline" />}
+            />
+        </Panel>
+    );
+}
