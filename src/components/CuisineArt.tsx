@@ -41,6 +41,6 @@ export default memo(function CuisineArt({place, size}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     thumbnail: {borderRadius: radii.control},
-    halo: {position: 'absolute', inset: '7%'},
-    drawing: {position: 'absolute', inset: '13%'},
+    halo: {position: 'absolute', top: '3%', bottom: '3%', left: '7%', right: '7%'},
+    drawing: {position: 'absolute', top: '9%', bottom: '9%', left: '13%', right: '13%'},
 });

@@ -19,3 +19,12 @@ export function nearMatches(snapshot: Snapshot): NearMatch[] {
 export function decidedPlace({candidates, session}: Snapshot): Restaurant | null {
     return candidates.find(place => place.id === session.decision?.restaurantId) ?? null;
 }
+
+export function likesOn({totals}: Snapshot, place: Restaurant): number {
+    return totals.find(total => total.restaurantId === place.id)?.likes ?? 0;
+}
+
+/** A participant can rate the matches of a session that has ended. */
+export function isRatable({session, matches}: Snapshot, place: Restaurant): boolean {
+    return session.status === 'ended' && matches.some(match => match.restaurantId === place.id);
+}

@@ -7,6 +7,7 @@ import {
     type RestaurantLabel,
     type Units,
 } from '@noshnod/contract';
+import type {OpenStatus} from './openStatus';
 import {formatDistance} from './units';
 
 export const KIND_NAMES: Record<EateryKind, string> = {
@@ -56,4 +57,21 @@ export function summarizePlace(place: ListedPlace, units: Units): string {
     return [cuisine ?? KIND_NAMES[place.kind], price, distance, rating, place.isSample && 'Sample']
         .filter(Boolean)
         .join(' · ');
+}
+
+/** A card as a screen reader says it, without the signs that it would misread. */
+export function speakPlace(place: Restaurant, units: Units, status: OpenStatus | null): string {
+    const {cuisine, distance} = placeFacts(place, units);
+    return [
+        place.name,
+        cuisine ?? KIND_NAMES[place.kind],
+        status?.text,
+        place.priceLevel && `Price ${place.priceLevel} of 4`,
+        distance && `${distance} away`,
+        place.avgRating && `Rated ${place.avgRating} of 5`,
+        ...place.diets.map(diet => DIET_NAMES[diet]),
+        place.isSample && 'Sample',
+    ]
+        .filter(Boolean)
+        .join('. ');
 }

@@ -1,12 +1,32 @@
 import type {ReactElement} from 'react';
+import Inset from '../../components/Inset';
 import ScrollScreen from '../../components/ScrollScreen';
+import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
+import type {ScreenParams} from '../../definitions/Screens';
+import Header from './show/Header';
+import Hours from './show/Hours';
+import OwnRating from './show/OwnRating';
+import SessionHeader from './show/SessionHeader';
+import Source from './show/Source';
 
-// UNBUILT
-export default function RestaurantsShow(): ReactElement {
+type Props = ScreenParams['Restaurants/Show'];
+
+export default function RestaurantsShow({restaurant, sessionId, canRate}: Props): ReactElement {
     return (
         <ScrollScreen>
-            <Text>Restaurants/Show</Text>
+            {sessionId ? <SessionHeader place={restaurant} sessionId={sessionId} /> : <Header place={restaurant} />}
+            <SectionTitle>Address</SectionTitle>
+            <Inset>
+                <Text selectable>{restaurant.address ?? '—'}</Text>
+            </Inset>
+            <SectionTitle>Hours</SectionTitle>
+            <Hours place={restaurant} />
+            <SectionTitle>Your rating</SectionTitle>
+            <OwnRating place={restaurant} canRate={canRate} />
+            <Inset>
+                <Source place={restaurant} />
+            </Inset>
         </ScrollScreen>
     );
 }

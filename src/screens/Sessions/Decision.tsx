@@ -1,12 +1,62 @@
 import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import Button from '../../components/Button';
+import Inset from '../../components/Inset';
+import PlaceButtons from '../../components/PlaceButtons';
+import PlaceCard from '../../components/PlaceCard';
 import ScrollScreen from '../../components/ScrollScreen';
 import Text from '../../components/Text';
+import type {ScreenParams} from '../../definitions/Screens';
+import {decidedPlace} from '../../entities/outcome';
+import {decisionText} from '../../entities/placeLinks';
+import {describeSupport} from '../../entities/sessionWords';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {useDecisionSeen} from '../../hooks/useDecisionReveal';
+import {useHandOff} from '../../hooks/useHandOff';
+import {useSession} from '../../hooks/useSession';
+import {spacing} from '../../styles/theme';
+import Confetti from './decision/Confetti';
+import NextSteps from './decision/NextSteps';
+import Unavailable from './show/Unavailable';
 
-// UNBUILT
-export default function SessionsDecision(): ReactElement {
+type Props = ScreenParams['Sessions/Decision'];
+
+const PICTURE_SHARE = 0.21;
+
+export default function SessionsDecision({sessionId}: Props): ReactElement {
+    const {view} = useSession(sessionId);
+    const {share} = useHandOff();
+    const {height} = useWindowDimensions();
+    const place = view && decidedPlace(view);
+    useDecisionSeen(sessionId);
+    useAnnouncement(place ? `You're going to ${place.name}` : undefined);
+    // After a tap on a notification, the phone's copy of the session may be older than the decision.
+    if (!view || !place) {
+        return <Unavailable sessionId={sessionId} />;
+    }
+    const {decision, openAt} = view.session;
     return (
-        <ScrollScreen>
-            <Text>Sessions/Decision</Text>
+        <ScrollScreen footer={<PlaceButtons place={place} offered={['directions']} />}>
+            <Inset style={styles.hero}>
+                <View>
+                    <Text role="heading" variant="display" centered>
+                        Let's eat!
+                    </Text>
+                    <Text variant="caption" color="muted" centered>
+                        {decision?.drawn ? 'Picked at random' : "The host's pick"} · {describeSupport(view, place)}
+                    </Text>
+                </View>
+                <PlaceCard place={place} plannedAt={openAt} minPictureHeight={height * PICTURE_SHARE} />
+                <PlaceButtons place={place} offered={['call']}>
+                    <Button variant="soft" icon="share-alt" title="Share" onPress={() => share(decisionText(place))} />
+                </PlaceButtons>
+            </Inset>
+            <NextSteps view={view} place={place} />
+            <Confetti key={place.id} />
         </ScrollScreen>
     );
 }
+
+const styles = StyleSheet.create({
+    hero: {gap: spacing.lg},
+});

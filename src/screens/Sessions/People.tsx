@@ -1,12 +1,14 @@
 import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import type {ScreenParams} from '../../definitions/Screens';
+import {useDecisionReveal} from '../../hooks/useDecisionReveal';
+import {useSession} from '../../hooks/useSession';
+import Roster from './people/Roster';
+import Unavailable from './show/Unavailable';
 
-// UNBUILT
-export default function SessionsPeople(): ReactElement {
-    return (
-        <ScrollScreen>
-            <Text>Sessions/People</Text>
-        </ScrollScreen>
-    );
+type Props = ScreenParams['Sessions/People'];
+
+export default function SessionsPeople({sessionId}: Props): ReactElement {
+    const {view} = useSession(sessionId);
+    useDecisionReveal(sessionId);
+    return view ? <Roster view={view} /> : <Unavailable sessionId={sessionId} />;
 }

@@ -1,12 +1,38 @@
-import type {ReactElement} from 'react';
-import ScrollScreen from '../../components/ScrollScreen';
-import Text from '../../components/Text';
+import {useState, type ReactElement} from 'react';
+import Screen from '../../components/Screen';
+import type {ScreenParams} from '../../definitions/Screens';
+import {useDecisionReveal} from '../../hooks/useDecisionReveal';
+import {useNotificationPrompt} from '../../hooks/useNotificationPrompt';
+import {useSession} from '../../hooks/useSession';
+import {useSessionTopBar} from '../../hooks/useSessionTopBar';
+import SessionsChat from './Chat';
+import SessionsDeck from './Deck';
+import SessionsMatches from './Matches';
+import Notices from './show/Notices';
+import PanelTabs from './show/PanelTabs';
+import Unavailable from './show/Unavailable';
 
-// UNBUILT
-export default function SessionsShow(): ReactElement {
+type Props = ScreenParams['Sessions/Show'];
+
+/** Only the selected panel is mounted, so a swipe never pays for Matches or Chat. */
+export default function SessionsShow({sessionId, panel: firstPanel}: Props): ReactElement {
+    const {view} = useSession(sessionId);
+    const [chosenPanel, choosePanel] = useState(firstPanel);
+    useSessionTopBar(sessionId, view);
+    useDecisionReveal(sessionId);
+    useNotificationPrompt();
+    if (!view) {
+        return <Unavailable sessionId={sessionId} />;
+    }
+    const isSettled = view.session.status === 'ended' || view.session.decision !== null;
+    const panel = chosenPanel ?? (isSettled ? 'matches' : 'deck');
     return (
-        <ScrollScreen>
-            <Text>Sessions/Show</Text>
-        </ScrollScreen>
+        <Screen>
+            <PanelTabs view={view} selected={panel} onSelect={choosePanel} />
+            <Notices view={view} />
+            {panel === 'deck' && <SessionsDeck view={view} onShowMatches={() => choosePanel('matches')} />}
+            {panel === 'matches' && <SessionsMatches view={view} />}
+            {panel === 'chat' && <SessionsChat view={view} />}
+        </Screen>
     );
 }

@@ -1,0 +1,58 @@
+import type {Participant, Person} from '@noshnod/contract';
+import sortBy from 'lodash/sortBy';
+import {countedParticipants, findPerson} from './roster';
+import type {SessionView} from './SessionView';
+import {listOf} from './wording';
+
+const FEWEST_COUNTED = 2;
+
+export type Standing = Participant['progress'] | 'dropped';
+
+/** Those who hold the group up come first. */
+export const STANDING_NAMES: Record<Standing, string> = {
+    notStarted: 'Not started',
+    swiping: 'Swiping',
+    done: 'Done',
+    dropped: 'Not counted',
+};
+
+export function standingOf({dropped, progress}: Participant): Standing {
+    return dropped ? 'dropped' : progress;
+}
+
+export function slowestFirst(participants: readonly Participant[]): Participant[] {
+    return sortBy(participants, participant => Object.keys(STANDING_NAMES).indexOf(standingOf(participant)));
+}
+
+/** The others who count and have not finished. */
+export function awaited(view: SessionView): Participant[] {
+    return slowestFirst(countedParticipants(view)).filter(
+        ({userId, progress}) => userId !== view.userId && progress !== 'done',
+    );
+}
+
+/** How many the host may drop, since a drop never leaves fewer than two. */
+export function mostDroppable(view: SessionView): number {
+    return Math.max(0, countedParticipants(view).length - FEWEST_COUNTED);
+}
+
+export function isActiveHost({session, userId}: SessionView): boolean {
+    return session.status === 'active' && session.hostId === userId;
+}
+
+/** Those whom this user may go on without. */
+export function droppable(view: SessionView, now: number): Participant[] {
+    return isActiveHost(view) && mostDroppable(view) > 0
+        ? awaited(view).filter(({droppableAt}) => Date.parse(droppableAt) <= now)
+        : [];
+}
+
+/** Members of the group who are not in the session, with those who asked to join first. */
+export function outsiders(view: SessionView, members: readonly Person[]): Person[] {
+    const outside = members.filter(({id}) => !view.participants.some(({userId}) => userId === id));
+    return sortBy(outside, ({id}) => !view.joinRequestIds.includes(id));
+}
+
+export function namesOf(view: SessionView, userIds: readonly string[]): string {
+    return listOf(userIds.map(userId => findPerson(view, userId).displayName));
+}

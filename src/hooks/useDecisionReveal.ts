@@ -1,0 +1,31 @@
+import {useEffect} from 'react';
+import {useIsInFront, useNavigation} from './useNavigation';
+import {useSession, useSessionActions} from './useSession';
+
+function useHasNews(sessionId: string): boolean {
+    const {view} = useSession(sessionId);
+    const decision = view?.session.decision;
+    return useIsInFront() && !!decision && decision.decidedAt !== view.seenDecidedAt;
+}
+
+/** Opens a new or changed decision over the current screen, as soon as the user is looking. */
+export function useDecisionReveal(sessionId: string): void {
+    const navigation = useNavigation();
+    const hasNews = useHasNews(sessionId);
+    useEffect(() => {
+        if (hasNews) {
+            navigation.push('Sessions/Decision', {sessionId});
+        }
+    }, [hasNews, navigation, sessionId]);
+}
+
+/** For the screen that shows the decision, so that it is revealed only once. */
+export function useDecisionSeen(sessionId: string): void {
+    const actions = useSessionActions(sessionId);
+    const hasNews = useHasNews(sessionId);
+    useEffect(() => {
+        if (hasNews) {
+            actions.markDecisionSeen();
+        }
+    }, [hasNews, actions]);
+}

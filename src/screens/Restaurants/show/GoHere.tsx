@@ -1,0 +1,25 @@
+import type {Restaurant} from '@noshnod/contract';
+import type {ReactElement} from 'react';
+import Button from '../../../components/Button';
+import ListRow from '../../../components/ListRow';
+import type {SessionView} from '../../../entities/SessionView';
+import {describeSupport} from '../../../entities/sessionWords';
+import {useDecide} from '../../../hooks/useDecide';
+
+interface Props {
+    view: SessionView;
+    place: Restaurant;
+}
+
+export default function GoHere({view, place}: Props): ReactElement {
+    const {choose, isPending} = useDecide(view);
+    return (
+        <ListRow
+            icon="heart"
+            title={describeSupport(view, place)}
+            actions={
+                <Button compact variant="soft" title="Go here" loading={isPending} onPress={() => choose(place)} />
+            }
+        />
+    );
+}

@@ -1,0 +1,47 @@
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {deckSize} from '../../entities/deck';
+import type {SessionView} from '../../entities/SessionView';
+import {useDeck} from '../../hooks/useDeck';
+import CardStack from './deck/CardStack';
+import Closed from './deck/Closed';
+import Controls from './deck/Controls';
+import Done from './deck/Done';
+import EmptyDeck from './deck/EmptyDeck';
+import Note from './deck/Note';
+import Progress from './deck/Progress';
+import RosterStrip from './show/RosterStrip';
+
+interface Props {
+    view: SessionView;
+    onShowMatches(): void;
+}
+
+export default function SessionsDeck({view, onShowMatches}: Props): ReactElement {
+    const {session, participants, people, cards, undoableClientId} = view;
+    const actions = useDeck(view);
+    if (session.status === 'ended') {
+        return <Closed onShowMatches={onShowMatches} />;
+    }
+    const wasDealt = deckSize(view) > 0;
+    return (
+        <>
+            {/* It scrolls only where large text leaves the card too little room. */}
+            <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                {wasDealt && <RosterStrip sessionId={session.id} participants={participants} people={people} />}
+                {!!session.note && <Note text={session.note} />}
+                <View style={styles.table}>
+                    {wasDealt && cards.length === 0 && <Done view={view} onShowMatches={onShowMatches} />}
+                    {wasDealt ? <CardStack view={view} actions={actions} /> : <EmptyDeck view={view} />}
+                </View>
+                {wasDealt && <Progress view={view} />}
+            </ScrollView>
+            {wasDealt && <Controls place={cards[0]} canUndo={undoableClientId !== null} actions={actions} />}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {flexGrow: 1, overflow: 'hidden'},
+    table: {flexGrow: 1, justifyContent: 'center', zIndex: 1},
+});

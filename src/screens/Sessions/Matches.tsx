@@ -1,0 +1,69 @@
+import type {Restaurant} from '@noshnod/contract';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import Button from '../../components/Button';
+import EmptyState from '../../components/EmptyState';
+import Footer from '../../components/Footer';
+import MatchList from '../../components/MatchList';
+import {isActiveHost} from '../../entities/absences';
+import {decidedPlace, isRatable, matchedPlaces, nearMatches} from '../../entities/outcome';
+import {countedParticipants} from '../../entities/roster';
+import type {SessionView} from '../../entities/SessionView';
+import {explainNoMatch} from '../../entities/sessionWords';
+import {useDecide} from '../../hooks/useDecide';
+import {useNavigation} from '../../hooks/useNavigation';
+import {spacing} from '../../styles/theme';
+import Holdups from './show/Holdups';
+import RosterStrip from './show/RosterStrip';
+
+interface Props {
+    view: SessionView;
+}
+
+export default function SessionsMatches({view}: Props): ReactElement {
+    const {id: sessionId, status} = view.session;
+    const navigation = useNavigation();
+    const decide = useDecide(view);
+    const outcome = {
+        decision: decidedPlace(view),
+        matches: matchedPlaces(view),
+        nearMatches: nearMatches(view),
+        countedParticipants: countedParticipants(view).length,
+    };
+    const isHost = isActiveHost(view);
+    const open = (restaurant: Restaurant): void =>
+        navigation.push('Restaurants/Show', {restaurant, sessionId, canRate: isRatable(view, restaurant)});
+    return (
+        <>
+            <ScrollView contentContainerStyle={styles.content}>
+                {status === 'active' && (
+                    <RosterStrip sessionId={sessionId} participants={view.participants} people={view.people} />
+                )}
+                {status === 'active' && !outcome.decision && (
+                    <Holdups view={view} onGoOn={() => navigation.push('Sessions/People', {sessionId})} />
+                )}
+                <MatchList
+                    outcome={outcome}
+                    onOpen={open}
+                    onChoose={isHost ? decide.choose : undefined}
+                    whenEmpty={
+                        <EmptyState
+                            icon="heart"
+                            title={status === 'active' ? 'No matches yet' : 'No matches'}
+                            message={explainNoMatch(view)}
+                        />
+                    }
+                />
+            </ScrollView>
+            {isHost && outcome.matches.length + outcome.nearMatches.length > 0 && (
+                <Footer>
+                    <Button icon="dice" title="Pick for us" loading={decide.isPending} onPress={decide.draw} />
+                </Footer>
+            )}
+        </>
+    );
+}
+
+const styles = StyleSheet.create({
+    content: {paddingBottom: spacing.xl},
+});

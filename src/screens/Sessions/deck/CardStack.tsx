@@ -1,0 +1,35 @@
+import {useDeferredValue, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {stackedCards} from '../../../entities/cardStack';
+import type {SessionView} from '../../../entities/SessionView';
+import {useCardAccessibility} from '../../../hooks/useCardAccessibility';
+import type {DeckActions} from '../../../hooks/useDeck';
+import {spacing} from '../../../styles/theme';
+import Card from './Card';
+
+interface Props {
+    view: SessionView;
+    actions: DeckActions;
+}
+
+export default function CardStack({view, actions}: Props): ReactElement {
+    const {cards, session} = view;
+    const accessibility = useCardAccessibility(cards[0], session.openAt, actions);
+    // Drawing the new card beneath is the slow part of a swipe, so it waits until the new top card takes input.
+    const drawn = useDeferredValue(cards).slice(0, 2);
+    return (
+        <View {...accessibility} style={[styles.stack, cards.length === 0 && styles.spent]}>
+            {stackedCards(view)
+                .filter(({place, position}) => position !== 'beneath' || drawn.includes(place))
+                .map(card => (
+                    <Card key={card.place.id} {...card} plannedAt={session.openAt} actions={actions} />
+                ))}
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    stack: {flexGrow: 1, flexDirection: 'row', marginHorizontal: spacing.lg},
+    // The last card flies off over whatever takes the stack's place.
+    spent: {position: 'absolute', inset: 0, pointerEvents: 'none'},
+});

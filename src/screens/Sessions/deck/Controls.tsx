@@ -1,0 +1,65 @@
+import type {Restaurant} from '@noshnod/contract';
+import {makeStyles} from '@rneui/themed';
+import {memo, type ReactElement} from 'react';
+import {View} from 'react-native';
+import IconButton from '../../../components/IconButton';
+import type {DeckActions} from '../../../hooks/useDeck';
+import {useMenu} from '../../../hooks/useMenu';
+import {spacing} from '../../../styles/theme';
+
+interface Props {
+    /** The top card, while there is one. */
+    place: Restaurant | undefined;
+    canUndo: boolean;
+    actions: DeckActions;
+}
+
+const LARGE_BUTTON = 64;
+
+export default memo(function Controls({place, canUndo, actions}: Props): ReactElement {
+    const styles = useStyles();
+    const showMenu = useMenu();
+    const showOverflow = (top: Restaurant): void =>
+        showMenu(top.name, [
+            {label: 'Show details', onPress: () => actions.open(top)},
+            {label: "Don't suggest again", onPress: () => actions.hide(top)},
+        ]);
+    return (
+        <View style={styles.row}>
+            <IconButton icon="undo-alt" label="Undo" disabled={!canUndo} onPress={actions.undo} style={styles.small} />
+            <IconButton
+                icon="times"
+                label="Pass"
+                color="text"
+                size={28}
+                disabled={!place}
+                onPress={() => place && actions.swipe(place, 'pass')}
+                style={[styles.large, styles.pass]}
+            />
+            <IconButton
+                icon="heart"
+                label="Like"
+                color="onFill"
+                size={26}
+                disabled={!place}
+                onPress={() => place && actions.swipe(place, 'like')}
+                style={[styles.large, styles.like]}
+            />
+            <IconButton
+                icon="ellipsis-h"
+                label="More"
+                disabled={!place}
+                onPress={() => place && showOverflow(place)}
+                style={styles.small}
+            />
+        </View>
+    );
+});
+
+const useStyles = makeStyles(({colors}) => ({
+    row: {flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: spacing.lg, padding: spacing.sm},
+    small: {backgroundColor: colors.sunken},
+    large: {width: LARGE_BUTTON, height: LARGE_BUTTON, marginHorizontal: spacing.xs},
+    pass: {borderWidth: 1.5, borderColor: colors.outline, backgroundColor: colors.surface},
+    like: {backgroundColor: colors.like},
+}));

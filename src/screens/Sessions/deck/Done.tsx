@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import Button from '../../../components/Button';
+import EmptyState from '../../../components/EmptyState';
+import {awaited, namesOf} from '../../../entities/absences';
+import type {SessionView} from '../../../entities/SessionView';
+import {useAnnouncement} from '../../../hooks/useAnnouncement';
+import {useRosterActions} from '../../../hooks/useRosterActions';
+
+interface Props {
+    view: SessionView;
+    onShowMatches(): void;
+}
+
+const TITLE = "You're done. Waiting for others";
+
+export default function Done({view, onShowMatches}: Props): ReactElement {
+    const {remind} = useRosterActions(view);
+    const awaitedIds = awaited(view).map(({userId}) => userId);
+    const isWaiting = awaitedIds.length > 0;
+    useAnnouncement(TITLE);
+    return (
+        <EmptyState
+            icon="flag-checkered"
+            title={TITLE}
+            message={
+                isWaiting
+                    ? `Still to finish: ${namesOf(view, awaitedIds)}.`
+                    : 'Everyone has finished, so all that is left is to pick a place.'
+            }>
+            <Button title="See matches" onPress={onShowMatches} />
+            {isWaiting && <Button variant="plain" icon="bell" title="Remind them" onPress={remind} />}
+        </EmptyState>
+    );
+}

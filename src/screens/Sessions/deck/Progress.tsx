@@ -1,0 +1,44 @@
+import {useMemo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import Text from '../../../components/Text';
+import {deckSize} from '../../../entities/deck';
+import {MEAL_NAMES} from '../../../entities/placeWords';
+import type {SessionView} from '../../../entities/SessionView';
+import {describeEnd} from '../../../entities/sessionWords';
+import {useNow} from '../../../hooks/useConnection';
+import {spacing} from '../../../styles/theme';
+
+interface Props {
+    view: SessionView;
+}
+
+/** The meal, how long the session has left, and the number of the card on top. */
+export default function Progress({view}: Props): ReactElement {
+    const {mealType, endsAt} = view.session;
+    const now = useNow();
+    const end = useMemo(() => describeEnd(endsAt, now), [endsAt, now]);
+    const size = deckSize(view);
+    const number = Math.min(size, size - view.cards.length + 1);
+    return (
+        <View style={styles.line}>
+            <Text variant="tiny" color="muted" style={styles.meal}>
+                {MEAL_NAMES[mealType]} · {end}
+            </Text>
+            <Text variant="label" style={styles.counter}>
+                {`${number} / ${size}`}
+            </Text>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    line: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: spacing.sm,
+        paddingHorizontal: spacing.lg,
+        paddingTop: spacing.lg,
+    },
+    meal: {flex: 1, fontWeight: '400'},
+    counter: {fontVariant: ['tabular-nums']},
+});

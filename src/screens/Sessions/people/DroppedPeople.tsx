@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import Button from '../../../components/Button';
+import SectionTitle from '../../../components/SectionTitle';
+import {isActiveHost, namesOf} from '../../../entities/absences';
+import type {SessionView} from '../../../entities/SessionView';
+import ParticipantRow from './ParticipantRow';
+
+interface Props {
+    view: SessionView;
+    onCountAgain(userId: string): void;
+}
+
+export default function DroppedPeople({view, onCountAgain}: Props): ReactElement {
+    const dropped = view.participants.filter(participant => participant.dropped);
+    return (
+        <>
+            {dropped.length > 0 && <SectionTitle>Not counted toward matches</SectionTitle>}
+            {dropped.map(participant => (
+                <ParticipantRow
+                    key={participant.userId}
+                    view={view}
+                    participant={participant}
+                    actions={
+                        isActiveHost(view) && (
+                            <Button
+                                compact
+                                variant="soft"
+                                title="Count again"
+                                label={`Count again: ${namesOf(view, [participant.userId])}`}
+                                onPress={() => onCountAgain(participant.userId)}
+                            />
+                        )
+                    }
+                />
+            ))}
+        </>
+    );
+}

@@ -1,0 +1,42 @@
+import type {ReactElement} from 'react';
+import Avatar from '../../../components/Avatar';
+import Button from '../../../components/Button';
+import ListRow from '../../../components/ListRow';
+import SectionTitle from '../../../components/SectionTitle';
+import {isActiveHost, outsiders} from '../../../entities/absences';
+import type {SessionView} from '../../../entities/SessionView';
+import {useGroup} from '../../../hooks/useGroups';
+
+interface Props {
+    view: SessionView;
+    onAdd(userIds: string[]): void;
+}
+
+/** Members who joined the group after the session started. */
+export default function LateMembers({view, onAdd}: Props): ReactElement {
+    const late = outsiders(view, useGroup(view.session.groupId).data?.members ?? []);
+    return (
+        <>
+            {late.length > 0 && <SectionTitle>Joined the group later</SectionTitle>}
+            {late.map(person => (
+                <ListRow
+                    key={person.id}
+                    title={person.displayName}
+                    subtitle={view.joinRequestIds.includes(person.id) ? 'Asked to join' : 'Not in this session'}
+                    leading={<Avatar person={person} />}
+                    actions={
+                        isActiveHost(view) && (
+                            <Button
+                                compact
+                                variant="soft"
+                                title="Add"
+                                label={`Add ${person.displayName}`}
+                                onPress={() => onAdd([person.id])}
+                            />
+                        )
+                    }
+                />
+            ))}
+        </>
+    );
+}

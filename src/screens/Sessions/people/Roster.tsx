@@ -1,0 +1,59 @@
+import difference from 'lodash/difference';
+import type {ReactElement} from 'react';
+import HintBox from '../../../components/HintBox';
+import Inset from '../../../components/Inset';
+import ScrollScreen from '../../../components/ScrollScreen';
+import SectionTitle from '../../../components/SectionTitle';
+import {droppable, namesOf, slowestFirst} from '../../../entities/absences';
+import {countedParticipants, findPerson, isDropped} from '../../../entities/roster';
+import type {SessionView} from '../../../entities/SessionView';
+import {useNow} from '../../../hooks/useConnection';
+import {usePersonMenu} from '../../../hooks/usePersonMenu';
+import {useRosterActions} from '../../../hooks/useRosterActions';
+import Holdups from '../show/Holdups';
+import DroppedPeople from './DroppedPeople';
+import LateMembers from './LateMembers';
+import ParticipantRow from './ParticipantRow';
+import QuietPeople from './QuietPeople';
+
+interface Props {
+    view: SessionView;
+}
+
+export default function Roster({view}: Props): ReactElement {
+    const {add, drop, countAgain} = useRosterActions(view);
+    const showPersonMenu = usePersonMenu();
+    const quiet = droppable(view, useNow(5000));
+    const isActive = view.session.status === 'active';
+    const host = namesOf(view, [view.session.hostId]);
+    return (
+        <ScrollScreen>
+            {isActive && isDropped(view, view.userId) && (
+                <Inset>
+                    <HintBox
+                        icon="user-clock"
+                        message={`The group went on while you were away. Your swipes are kept, and the host, ${host}, can count them again.`}
+                    />
+                </Inset>
+            )}
+            {isActive && <Holdups view={view} />}
+            {quiet.length > 0 && <QuietPeople view={view} quiet={quiet} onDrop={drop} />}
+            <SectionTitle>{quiet.length > 0 ? 'Everyone else' : 'In this session'}</SectionTitle>
+            {slowestFirst(difference(countedParticipants(view), quiet)).map(participant => (
+                <ParticipantRow
+                    key={participant.userId}
+                    view={view}
+                    participant={participant}
+                    indicator="ellipsis-h"
+                    onPress={
+                        participant.userId === view.userId
+                            ? undefined
+                            : () => showPersonMenu(findPerson(view, participant.userId))
+                    }
+                />
+            ))}
+            <DroppedPeople view={view} onCountAgain={countAgain} />
+            {isActive && <LateMembers view={view} onAdd={add} />}
+        </ScrollScreen>
+    );
+}

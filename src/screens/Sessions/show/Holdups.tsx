@@ -1,0 +1,44 @@
+import type {ReactElement} from 'react';
+import Button from '../../../components/Button';
+import ListRow from '../../../components/ListRow';
+import {awaited, droppable, namesOf} from '../../../entities/absences';
+import {canTakeOver} from '../../../entities/roster';
+import type {SessionView} from '../../../entities/SessionView';
+import {useNow} from '../../../hooks/useConnection';
+import {useRosterActions} from '../../../hooks/useRosterActions';
+
+interface Props {
+    view: SessionView;
+    /** Leads the host to the list of those who can be dropped. */
+    onGoOn?(): void;
+}
+
+/** Who holds the group up, and what this user can do about it. */
+export default function Holdups({view, onGoOn}: Props): ReactElement {
+    const {remind, takeOver} = useRosterActions(view);
+    const now = useNow(5000);
+    const awaitedIds = awaited(view).map(({userId}) => userId);
+    const whom = awaitedIds.length > 1 ? `${awaitedIds.length} people` : namesOf(view, awaitedIds);
+    return (
+        <>
+            {awaitedIds.length > 0 && (
+                <ListRow
+                    icon="hourglass-half"
+                    title={`Waiting for ${whom}`}
+                    actions={<Button compact variant="soft" title="Remind them" onPress={remind} />}
+                />
+            )}
+            {onGoOn && droppable(view, now).length > 0 && (
+                <ListRow icon="forward" title="Go on without them" onPress={onGoOn} />
+            )}
+            {canTakeOver(view, view.userId, now) && (
+                <ListRow
+                    icon="crown"
+                    title="Take over as host"
+                    subtitle={`${namesOf(view, [view.session.hostId])} has been away for ten minutes or more`}
+                    onPress={takeOver}
+                />
+            )}
+        </>
+    );
+}
