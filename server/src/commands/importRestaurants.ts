@@ -44,9 +44,7 @@ export default async function importRestaurants(
     try {
         const findings = await readFiles(files.map(callerPath), createProgressPrinter());
         findings.problems.forEach(problem => console.log(`Skipped ${problem}.`));
-        console.log(
-            `Saving ${count(findings.places.length)} eateries and ${count(findings.neighborhoods.size)} neighborhoods…`,
-        );
+        console.log('Saving…');
         printSummary(await storeFindings(db, findings, {replace}));
     } finally {
         await db.destroy();

@@ -1,5 +1,4 @@
-/** The longest value that OpenStreetMap allows. */
-export const MAX_TEXT_LENGTH = 255;
+const MAX_TEXT_LENGTH = 1000;
 
 /** One line, free of what cannot be seen or stored. Null when nothing is left, or too much. */
 export function cleanText(text = ''): string | null {

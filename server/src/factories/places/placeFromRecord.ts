@@ -12,6 +12,7 @@ import cuisinesFromText from './cuisinesFromText';
 import dietsFromTags from './dietsFromTags';
 import linkFromTags from './linkFromTags';
 import phoneFromTags from './phoneFromTags';
+import statedDetails from './statedDetails';
 
 /** What a record must have to become a place. */
 interface Essentials {
@@ -20,7 +21,7 @@ interface Essentials {
     point: Point;
 }
 
-/** The map's own precision, about a centimeter. */
+/** The map's own precision, about a centimeter. Adding 0 turns -0 into 0. */
 const roundDegrees = (degrees: number): number => Math.round(degrees * 1e7) / 1e7 + 0;
 
 function inventId({name, point}: Essentials): string {
@@ -62,6 +63,6 @@ export default function placeFromRecord(record: OutsideRecord, essentials: Essen
         openingHours: cleanText(tags.opening_hours?.replace(/;?\s*\n/g, '; ')),
         address: addressFromTags(tags, countryCode),
         brand: cleanText(tags.brand),
-        isExcerpt: record.isExcerpt ?? false,
+        stated: statedDetails(record),
     };
 }

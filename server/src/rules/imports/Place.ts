@@ -1,13 +1,7 @@
 import type Restaurant from '../../entities/Restaurant';
 
-/** All that a dataset says about a restaurant. Ratings are the app's own, so no import can touch them. */
-export const PLACE_FIELDS = [
-    'id',
-    'name',
-    'chainKey',
-    'kind',
-    'lat',
-    'lon',
+/** What may be unknown about a restaurant. */
+export const DETAILS = [
     'cuisine',
     'diets',
     'priceLevel',
@@ -17,6 +11,10 @@ export const PLACE_FIELDS = [
     'openingHours',
     'address',
 ] as const;
+export type Detail = (typeof DETAILS)[number];
+
+/** All that a dataset says about a restaurant. Ratings are the app's own, so no import can touch them. */
+export const PLACE_FIELDS = ['id', 'name', 'chainKey', 'kind', 'lat', 'lon', ...DETAILS] as const;
 
 export type Place = Pick<Restaurant, (typeof PLACE_FIELDS)[number]>;
 
@@ -24,6 +22,6 @@ export type StoredPlace = Place & Pick<Restaurant, 'retired'>;
 
 export interface FoundPlace extends Place {
     brand: string | null;
-    /** Its file holds only some of the map's tags, so a missing detail may well exist. */
-    isExcerpt: boolean;
+    /** The details that its file speaks of, if only to leave them blank. */
+    stated: Detail[];
 }

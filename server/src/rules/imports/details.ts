@@ -1,15 +1,14 @@
-import type {Place} from './Place';
-
-const DETAILS = ['cuisine', 'diets', 'priceLevel', 'phone', 'website', 'menuUrl', 'openingHours', 'address'] as const;
+import {DETAILS, type Detail, type Place} from './Place';
 
 /** The details that are not known. */
-export function gapsOf(place: Place): (typeof DETAILS)[number][] {
+export function gapsOf(place: Place): Detail[] {
     return DETAILS.filter(detail => {
         const value = place[detail];
         return Array.isArray(value) ? value.length === 0 : value === null;
     });
 }
 
-export function fillGaps(place: Place, other: Place): Place {
-    return {...place, ...Object.fromEntries(gapsOf(place).map(detail => [detail, other[detail]]))};
+export function fillGaps(place: Place, other: Place, except: Detail[] = []): Place {
+    const gaps = gapsOf(place).filter(detail => !except.includes(detail));
+    return {...place, ...Object.fromEntries(gaps.map(detail => [detail, other[detail]]))};
 }

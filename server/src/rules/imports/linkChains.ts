@@ -1,41 +1,54 @@
 import type {FoundPlace, Place} from './Place';
-import {chainKeyOf, wordsWithoutBranch} from './placeNames';
+import {chainKeyOf, possibleChainKeys, wordsWithoutBranch} from './placeNames';
 
-/** What follows a chain's name on some of its signs: "Starbucks Coffee", "Chipotle Mexican Grill". */
-const DESCRIPTIONS = new Set(
-    `bakery bar barbecue barbeque bbq bread burger burgers cafe cantina chicken co coffee company counter cream donuts
-    drive express fingers grill hamburgers ice italian juice kitchen louisiana mediterranean mexican organic pho pickup
-    pizza pizzeria roasters sandwiches shop subs sushi tea thai thru`.split(/\s+/),
-);
+type Link = [key: string, chainKey: string];
+
 /** A name without a brand tag counts as a chain's when this many places have it. */
 const BRANCHES_OF_A_CHAIN = 5;
 
+function tally(keys: string[]): (key: string) => number {
+    const counts = new Map<string, number>();
+    keys.forEach(key => counts.set(key, (counts.get(key) ?? 0) + 1));
+    return key => counts.get(key) ?? 0;
+}
+
 /** Each name that is known to belong to a chain, with that chain's key. Later evidence is stronger, and wins. */
 function learnChains(places: FoundPlace[], neighbors: Place[]): Map<string, string> {
-    const counts = new Map<string, number>();
-    [...places, ...neighbors].forEach(({chainKey}) => counts.set(chainKey, (counts.get(chainKey) ?? 0) + 1));
-    const common = [...counts].filter(([, count]) => count >= BRANCHES_OF_A_CHAIN).map(([key]) => key);
-    const linked = neighbors.map(({name, chainKey}) => [chainKeyOf(name), chainKey] as const);
-    const branded = places.flatMap(({chainKey, brand}) => (brand ? [[chainKey, chainKeyOf(brand)] as const] : []));
+    const keys = [...places, ...neighbors].map(({chainKey}) => chainKey);
+    const branded = places.flatMap(({chainKey, brand}): Link[] => (brand ? [[chainKey, chainKeyOf(brand)]] : []));
+    const [countAll, countBranded] = [tally(keys), tally(branded.map(String))];
     return new Map([
-        ...common.map(key => [key, key] as const),
-        ...linked.filter(([name, chain]) => name !== chain),
-        ...branded,
-        ...branded.map(([, brand]) => [brand, brand] as const),
+        ...keys.filter(key => countAll(key) >= BRANCHES_OF_A_CHAIN).map((key): Link => [key, key]),
+        ...neighbors
+            .map(({name, chainKey}): Link => [chainKeyOf(name), chainKey])
+            .filter(([key, chain]) => key !== chain),
+        // A brand tag that few places of a name carry was left behind by an earlier tenant.
+        ...branded.filter(link => countBranded(String(link)) >= countAll(link[0]) / 2),
+        ...branded.map(([, brand]): Link => [brand, brand]),
     ]);
 }
 
-/** The chain with the shortest name that `text` starts with, if only descriptions follow. */
-function chainNamed(text: string, chains: Map<string, string>): string | undefined {
-    const words = wordsWithoutBranch(text);
-    const shortest = words.findLastIndex(word => !DESCRIPTIONS.has(word)) + 1 || words.length;
-    for (let length = shortest; length <= words.length; length++) {
-        const chain = chains.get(words.slice(0, length).join(''));
-        if (chain) {
-            return chain;
+/** Null unless the site is named after the place, since many unrelated places link to one ordering or social site. */
+function ownSite({name, website}: Place): string | null {
+    const host = website?.split('/')[2]?.replace(/^www\./, '');
+    const firstWord = host && wordsWithoutBranch(name)[0];
+    return firstWord && host.includes(firstWord) ? `${firstWord} ${host}` : null;
+}
+
+/** Chains that share a site are one: "Bonchon Cambridge" takes the key of "Bonchon", which more places have. */
+function linkBySite(places: Place[]): Map<string, string> {
+    const count = tally(places.map(({chainKey}) => chainKey));
+    const keyBySite = new Map<string, string>();
+    const links = new Map<string, string>();
+    for (const place of places.toSorted((a, b) => count(b.chainKey) - count(a.chainKey))) {
+        const site = ownSite(place);
+        if (site) {
+            const key = links.get(place.chainKey) ?? keyBySite.get(site) ?? place.chainKey;
+            links.set(place.chainKey, key);
+            keyBySite.set(site, keyBySite.get(site) ?? key);
         }
     }
-    return undefined;
+    return links;
 }
 
 /**
@@ -44,5 +57,13 @@ function chainNamed(text: string, chains: Map<string, string>): string | undefin
  */
 export default function linkChains(places: FoundPlace[], neighbors: Place[]): FoundPlace[] {
     const chains = learnChains(places, neighbors);
-    return places.map(place => ({...place, chainKey: chainNamed(place.name, chains) ?? place.chainKey}));
+    const linked = places.map(place => ({
+        ...place,
+        chainKey:
+            possibleChainKeys(place.name)
+                .map(key => chains.get(key))
+                .find(Boolean) ?? place.chainKey,
+    }));
+    const siteLinks = linkBySite(linked);
+    return linked.map(place => ({...place, chainKey: siteLinks.get(place.chainKey) ?? place.chainKey}));
 }

@@ -31,10 +31,17 @@ function findStoredRows(
     });
 }
 
-/** Only a place's own source can say that a detail is gone, and the map never speaks of prices. */
-function keepStoredDetails(place: Place, group: Duplicates, row: StoredPlace): Place {
-    const isOwnSource = group.some(({id, isExcerpt}) => id === row.id && !isExcerpt);
-    return isOwnSource ? {...place, priceLevel: place.priceLevel ?? row.priceLevel} : fillGaps(place, row);
+/** A poorer file must not erase what a richer one said: only a place's own source can say that a detail is gone. */
+function keepWhatIsKnown(place: Place, group: Duplicates, row: StoredPlace): Place {
+    const ownRecords = group.filter(({id}) => id === row.id);
+    if (ownRecords.length > 0) {
+        return fillGaps(
+            place,
+            row,
+            ownRecords.flatMap(({stated}) => stated),
+        );
+    }
+    return {...fillGaps(place, row), name: row.name, chainKey: row.chainKey, kind: row.kind};
 }
 
 /** `stored` holds at least the rows that share an id with a found place or lie near one. */
@@ -52,9 +59,9 @@ export default function planImport(
     const plan: ImportPlan = {added: [], updated: [], unchanged: [], duplicateCount: found.length - groups.length};
     groups.forEach((group, index) => {
         const row = rows[index];
-        const merged = group.slice(1).reduce<Place>(fillGaps, group[0]);
+        const merged = group.slice(1).reduce<Place>((place, other) => fillGaps(place, other), group[0]);
         if (row) {
-            const place = {...(replace ? merged : keepStoredDetails(merged, group, row)), id: row.id};
+            const place = {...(replace ? merged : keepWhatIsKnown(merged, group, row)), id: row.id};
             const isSame = !row.retired && PLACE_FIELDS.every(field => isDeepStrictEqual(place[field], row[field]));
             plan[isSame ? 'unchanged' : 'updated'].push(place);
         } else {

@@ -1,4 +1,4 @@
-import {cleanText, MAX_TEXT_LENGTH} from '../../factories/places/cleanText';
+import {cleanText} from '../../factories/places/cleanText';
 import {FORMER_AMENITY_KEYS, isClosedForGood} from '../../factories/places/isClosedForGood';
 import {kindFromRecord, kindNamed} from '../../factories/places/kindFromRecord';
 import placeFromRecord from '../../factories/places/placeFromRecord';
@@ -10,6 +10,8 @@ import type {PlaceNode} from '../places/saveNeighborhoods';
 
 export type SkipReason = 'not an eatery' | 'closed for good' | 'without a name' | 'unreadable' | 'duplicate';
 
+/** The longest value that OpenStreetMap allows. */
+const MAX_NAME_LENGTH = 255;
 const AREA_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'borough', 'suburb', 'quarter', 'neighbourhood']);
 
 /** Lets a reader pass over whatever `Findings` would have no use for. */
@@ -55,8 +57,8 @@ export default class Findings {
             this.closedIds.push(...(id ? [id] : []));
         } else if (!kind) {
             this.skip('not an eatery');
-        } else if (givenName.length > MAX_TEXT_LENGTH) {
-            return `its name is longer than ${MAX_TEXT_LENGTH} characters`;
+        } else if (givenName.length > MAX_NAME_LENGTH) {
+            return `its name is longer than ${MAX_NAME_LENGTH} characters`;
         } else if (!name) {
             this.skip('without a name');
         } else if (!point || !isOnEarth(point)) {

@@ -31,7 +31,7 @@ export default async function readFiles(files: string[], onProgress: OnProgress)
     for (const file of files) {
         await readInto(findings, file, onProgress).catch(error => {
             throw error instanceof UnusableFile
-                ? new OperatorError(`${file} ${error.message}\nNothing was imported.`)
+                ? new OperatorError(`Nothing was imported: ${file} ${error.message}`)
                 : error;
         });
     }

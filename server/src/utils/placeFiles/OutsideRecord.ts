@@ -11,9 +11,7 @@ export interface OutsideRecord {
     id?: string;
     point?: Point;
     tags: Tags;
-    /** It comes from the map, but its file may hold only some of its tags. */
-    isExcerpt?: boolean;
-    /** What a table says beyond the map's tags. */
+    /** What a table says beyond the map's tags. The map's own elements have none. */
     listing?: {
         /** Set, if only to '', in someone's own list of places to eat. */
         category?: string;

@@ -8,19 +8,19 @@ const crsSchema = z.object({properties: z.object({name: z.string()})});
 const IN_DEGREES = new Set(['84', '4326', '4979', '4269', '4258', '4283', '4674', '7844']);
 
 /** Today's GeoJSON is always in degrees, but GIS programs still write a layer's own system and name it in `crs`. */
-export default async function projectionOf(crs: unknown): Promise<(position: [number, number]) => Point> {
+export default async function projectionOf(crs: unknown): Promise<(point: Point) => Point> {
     const name = crsSchema.safeParse(crs).data?.properties.name;
     const code = name?.match(/\d+$/)?.[0];
     if (!code || IN_DEGREES.has(code)) {
-        return ([lon, lat]) => ({lat, lon});
+        return point => point;
     }
     const {default: proj4} = await import('proj4');
     if (!proj4.defs(`EPSG:${code}`)) {
         throw new UnusableFile(`has coordinates in ${name}. Export it again in WGS 84 (EPSG:4326).`);
     }
     const converter = proj4(`EPSG:${code}`, 'WGS84');
-    return position => {
-        const [lon, lat] = converter.forward(position);
+    return point => {
+        const {x: lon, y: lat} = converter.forward({x: point.lon, y: point.lat});
         return {lat, lon};
     };
 }

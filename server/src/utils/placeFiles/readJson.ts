@@ -1,32 +1,45 @@
+import {JSONParser} from '@streamparser/json';
+import {readFeature, recordsFromFeatures} from './geoJson';
 import type {FileRecord} from './OutsideRecord';
-import readGeoJson from './readGeoJson';
-import readOverpass from './readOverpass';
+import {readElement, recordsFromElements} from './overpass';
 import UnusableFile from './UnusableFile';
 
-function parse(text: string): Record<string, unknown> {
-    try {
-        return JSON.parse(text);
-    } catch (error) {
-        throw new UnusableFile(`is cut off or is not valid JSON (${(error as Error).message}). Download it again.`);
-    }
-}
+/** Overpass JSON and GeoJSON. Items are parsed one at a time, so that a large file is never in memory whole. */
+export default async function readJson(text: AsyncIterable<string>): Promise<FileRecord[]> {
+    const elements: ReturnType<typeof readElement>[] = [];
+    const features: ReturnType<typeof readFeature>[] = [];
+    const root: Record<string, unknown> = {};
 
-export default async function readJson(text: string): Promise<FileRecord[]> {
-    const root = parse(text);
+    const paths = ['$.elements.*', '$.features.*', '$.remark', '$.crs'];
+    const parser = new JSONParser({paths, keepStack: false});
+    parser.onValue = ({key = '', value, stack}) => {
+        if (typeof key === 'string') {
+            root[key] = value;
+        } else if (stack[1]?.key === 'elements') {
+            elements.push(readElement(value, key));
+        } else {
+            features.push(readFeature(value, key));
+        }
+    };
+    for await (const piece of text) {
+        try {
+            parser.write(piece);
+        } catch (error) {
+            throw new UnusableFile(`is not valid JSON (${(error as Error).message}). Download it again.`);
+        }
+    }
+
+    if (!parser.isEnded) {
+        throw new UnusableFile('is cut off. Download it again.');
+    }
     // When a query runs out of time or memory, Overpass still answers with valid JSON, holding what it had so far.
     if (typeof root.remark === 'string' && /error/i.test(root.remark)) {
-        throw new UnusableFile(`is incomplete: Overpass says "${root.remark}" Raise the timeout or ask for less.`);
+        throw new UnusableFile(`is cut off: Overpass says "${root.remark}" Raise the timeout, or ask for less.`);
     }
-    if (Array.isArray(root.elements)) {
-        return readOverpass(root.elements);
+    if (elements.length + features.length === 0) {
+        throw new UnusableFile(
+            'holds no eatery: it has no Overpass "elements" and no GeoJSON "features". Export it again.',
+        );
     }
-    if (Array.isArray(root.features)) {
-        return readGeoJson(root.features, root.crs);
-    }
-    if (root.type === 'Feature') {
-        return readGeoJson([root], root.crs);
-    }
-    throw new UnusableFile(
-        'has neither the "elements" of Overpass JSON nor the "features" of GeoJSON. Export it as one.',
-    );
+    return elements.length > 0 ? recordsFromElements(elements) : recordsFromFeatures(features, root.crs);
 }

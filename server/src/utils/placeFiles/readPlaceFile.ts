@@ -1,46 +1,39 @@
 import {open, type FileHandle} from 'node:fs/promises';
+import {text} from 'node:stream/consumers';
 import type {FileRecord} from './OutsideRecord';
 import readPbf, {type PbfOptions} from './pbf/readPbf';
 import readJson from './readJson';
+import readText from './readText';
 import readTable from './tables/readTable';
 import UnusableFile from './UnusableFile';
 
-const MAX_TEXT_MEGABYTES = 500;
-
-async function readText(file: FileHandle): Promise<string> {
-    if ((await file.stat()).size > MAX_TEXT_MEGABYTES * 1e6) {
-        throw new UnusableFile(`is over ${MAX_TEXT_MEGABYTES} MB. Split it, or import the region as .osm.pbf.`);
-    }
-    const bytes = await file.readFile();
-    try {
-        return new TextDecoder('utf-8', {fatal: true}).decode(bytes);
-    } catch {
-        throw new UnusableFile(
-            'is neither an .osm.pbf map nor UTF-8 text. Save a spreadsheet as "CSV UTF-8", and unpack an archive first.',
-        );
-    }
-}
+const MAX_TABLE_MEGABYTES = 500;
 
 /** Goes by what a file holds, since downloads come with names like `interpreter` and `export.json`. */
 async function readRecords(file: FileHandle, options: PbfOptions): Promise<FileRecord[]> {
-    const {buffer: start} = await file.read({buffer: Buffer.alloc(16), position: 0});
-    if (start.includes('OSMHeader')) {
+    const stats = await file.stat();
+    if (!stats.isFile()) {
+        throw new UnusableFile('is not a file. For a folder, name the files in it.');
+    }
+    if (stats.size === 0) {
+        throw new UnusableFile('is empty. Download or save it again.');
+    }
+    const start = (await file.read({position: 0})).buffer.toString();
+    if (start.slice(0, 16).includes('OSMHeader')) {
         return readPbf(file, options);
     }
-    const text = await readText(file);
-    switch (text.trimStart()[0]) {
-        case undefined:
-            throw new UnusableFile('is empty. Download or save it again.');
-        case '<':
-            throw new UnusableFile(
-                'is XML or a web page. Ask Overpass for [out:json], or convert a map with: osmium cat FILE -o map.osm.pbf',
-            );
-        case '{':
-        case '[':
-            return readJson(text);
-        default:
-            return readTable(text);
+    if (/^[\s[]*\{/.test(start)) {
+        return readJson(readText(file));
     }
+    if (/^\s*<(\?xml|!doctype|html|osm)/i.test(start)) {
+        throw new UnusableFile(
+            'is XML or a web page. Ask Overpass for [out:json], or convert a map with: osmium cat FILE -o map.osm.pbf',
+        );
+    }
+    if (stats.size > MAX_TABLE_MEGABYTES * 1e6) {
+        throw new UnusableFile(`is over ${MAX_TABLE_MEGABYTES} MB. Split it, or import the region as .osm.pbf.`);
+    }
+    return readTable(await text(readText(file)));
 }
 
 export default async function readPlaceFile(path: string, options: PbfOptions): Promise<FileRecord[]> {
@@ -50,9 +43,6 @@ export default async function readPlaceFile(path: string, options: PbfOptions): 
         );
     });
     try {
-        if ((await file.stat()).isDirectory()) {
-            throw new UnusableFile('is a folder. Name the files in it.');
-        }
         return await readRecords(file, options);
     } finally {
         await file.close();

@@ -7,17 +7,26 @@ import StringTable from './StringTable';
 /** For each key that matters, whether a value of it makes an element worth decoding. */
 export type TagFilter = Map<string, (value: string) => boolean>;
 
+export type Locator = (index: number) => Point | undefined;
+
 /** A few thousand elements of a map, decoded only as far as they are asked for. */
 export default class Block {
     private readonly strings: StringTable;
     private readonly groups: Uint8Array[];
+    /** In billionths of a degree. */
+    private readonly grid: {granularity: number; latOffset: number; lonOffset: number};
 
     constructor(
-        private readonly message: Uint8Array,
+        message: Uint8Array,
         private readonly filter: TagFilter,
     ) {
         this.strings = new StringTable(readMessages(message, BLOCK.stringTable)[0] ?? new Uint8Array());
         this.groups = readMessages(message, BLOCK.groups);
+        this.grid = {
+            granularity: readInteger(message, BLOCK.granularity) ?? 100,
+            latOffset: readInteger(message, BLOCK.latOffset) ?? 0,
+            lonOffset: readInteger(message, BLOCK.lonOffset) ?? 0,
+        };
     }
 
     elements(groupField: number): Uint8Array[] {
@@ -34,35 +43,30 @@ export default class Block {
         return this.filterTags(keys.flatMap((key, index) => [key, values[index] ?? 0]));
     }
 
-    /** The tags that pass the filter, by their node's place in the run. One list holds all; a 0 ends each node's. */
-    wantedDenseTags(nodes: Uint8Array): Map<number, Tags> {
+    /** The same for each node of a dense run. One list holds all their tags, and a 0 ends each node's. */
+    wantedDenseTags(nodes: Uint8Array): (Tags | undefined)[] {
         const list = readIntegers(nodes, NODES.denseTags);
-        const tagsByIndex = new Map<number, Tags>();
-        for (let index = 0, end = 0; end < list.length; index++, end++) {
+        const tagsByIndex: (Tags | undefined)[] = [];
+        for (let end = 0; end < list.length; end++) {
             const start = end;
             while (list[end]) {
                 end += 2;
             }
-            const tags = end > start && this.filterTags(list.slice(start, end));
-            if (tags) {
-                tagsByIndex.set(index, tags);
-            }
+            tagsByIndex.push(end > start ? this.filterTags(list.slice(start, end)) : undefined);
         }
         return tagsByIndex;
     }
 
-    points(element: Uint8Array, fields: {lats: number; lons: number}): Point[] {
-        const lons = this.degrees(element, fields.lons, BLOCK.lonOffset);
-        return this.degrees(element, fields.lats, BLOCK.latOffset).map((lat, index) => ({
-            lat,
-            lon: lons[index] ?? NaN,
-        }));
-    }
-
-    private degrees(element: Uint8Array, field: number, offsetField: number): number[] {
-        const granularity = readInteger(this.message, BLOCK.granularity) ?? 100;
-        const offset = readInteger(this.message, offsetField) ?? 0;
-        return readDeltas(element, field).map(steps => (offset + granularity * steps) / 1e9);
+    /** The position of a run's or a way's nodes, by their place in it. */
+    locator(element: Uint8Array, fields: {lats: number; lons: number}): Locator {
+        const [lats, lons] = [readDeltas(element, fields.lats), readDeltas(element, fields.lons)];
+        const {granularity, latOffset, lonOffset} = this.grid;
+        return index => {
+            const [lat, lon] = [lats[index], lons[index]];
+            return lat === undefined || lon === undefined
+                ? undefined
+                : {lat: (latOffset + granularity * lat) / 1e9, lon: (lonOffset + granularity * lon) / 1e9};
+        };
     }
 
     private filterTags(keysAndValues: number[]): Tags | undefined {

@@ -1,8 +1,9 @@
 import type {Point} from '../../../rules/geometry';
 import centerOf from '../centerOf';
 import type {OutsideRecord, Tags} from '../OutsideRecord';
-import type Block from './Block';
+import type {default as Block, Locator} from './Block';
 import {ELEMENT, GROUP, MEMBER_TYPE, NODES, RELATION, WAY} from './fields';
+import IdMap from './IdMap';
 import {readDeltas, readInteger, readIntegers} from './messages';
 
 interface Feature {
@@ -20,8 +21,8 @@ export default class Harvest {
     needsAnotherPass = false;
     private readonly features = new Map<string, Feature>();
     // A key without a value is needed, and not yet seen.
-    private readonly ways = new Map<number, number[] | undefined>();
-    private readonly nodes = new Map<number, Point | undefined>();
+    private readonly ways = new IdMap<number[] | undefined>();
+    private readonly nodes = new IdMap<Point | undefined>();
     private passed = {ways: false, nodes: false};
 
     startPass(): void {
@@ -34,10 +35,7 @@ export default class Harvest {
         block.elements(GROUP.ways).forEach(way => this.takeWay(block, way));
         block.elements(GROUP.denseNodes).forEach(run => this.takeNodes(block, run, block.wantedDenseTags(run)));
         // Apart from its tags, a single node reads as a dense run of one.
-        block.elements(GROUP.nodes).forEach(node => {
-            const tags = block.wantedTags(node);
-            this.takeNodes(block, node, new Map(tags && [[0, tags]]));
-        });
+        block.elements(GROUP.nodes).forEach(node => this.takeNodes(block, node, [block.wantedTags(node)]));
     }
 
     records(): OutsideRecord[] {
@@ -79,22 +77,25 @@ export default class Harvest {
         if (tags || this.ways.has(id)) {
             const nodeIds = readDeltas(way, WAY.nodeIds);
             // Some maps put the nodes' positions on the way, and leave the nodes out.
-            block.points(way, WAY).forEach((point, index) => this.nodes.set(nodeIds[index] ?? 0, point));
+            const locate = block.locator(way, WAY);
+            if (locate(0)) {
+                nodeIds.forEach((nodeId, index) => this.nodes.set(nodeId, locate(index)));
+            }
             this.ways.set(id, this.need('nodes', nodeIds));
         }
     }
 
-    private takeNodes(block: Block, run: Uint8Array, tagsByIndex: Map<number, Tags>): void {
+    private takeNodes(block: Block, run: Uint8Array, tagsByIndex: (Tags | undefined)[]): void {
         this.passed.nodes = true;
-        let points: Point[] | undefined;
+        let locate: Locator | undefined;
         readDeltas(run, NODES.ids).forEach((id, index) => {
-            const tags = tagsByIndex.get(index);
+            const tags = tagsByIndex[index];
             if (tags) {
                 this.features.set(`node/${id}`, {tags, nodeIds: [id]});
             }
             if (tags || this.nodes.has(id)) {
-                points ??= block.points(run, NODES);
-                this.nodes.set(id, points[index]);
+                locate ??= block.locator(run, NODES);
+                this.nodes.set(id, locate(index));
             }
         });
     }

@@ -29,8 +29,10 @@ export function readIntegers(message: Uint8Array, field: number): number[] {
 
 /** Signed integers, each stored as its difference from the one before. */
 export function readDeltas(message: Uint8Array, field: number): number[] {
-    const deltas: number[] = [];
-    readField(message, field, reader => reader.readPackedSVarint(deltas));
-    let sum = 0;
-    return deltas.map(delta => (sum += delta));
+    const values: number[] = [];
+    readField(message, field, reader => reader.readPackedSVarint(values));
+    for (let index = 0, sum = 0; index < values.length; index++) {
+        values[index] = sum += values[index] ?? 0;
+    }
+    return values;
 }

@@ -6,9 +6,11 @@ const MAP_KEYS = `
 
 /** What else a column may be called, best first. Shapefiles cut names to ten characters. */
 const OTHER_NAMES: Record<string, string> = {
-    name: 'restaurant_name business_name place_name restaurant dba title business venue',
-    lat: 'latitude y point_y',
-    lon: 'longitude lng long x point_x',
+    name: 'restaurant_name business_name place_name dba',
+    // Names only in someone's own list: on the map, `restaurant=yes` means something else.
+    title: 'restaurant business venue',
+    lat: '@lat latitude y point_y',
+    lon: '@lon longitude lng long x point_x',
     lat_lon: 'lat_lng lat_long latitude_longitude coordinates',
     wkt: 'geometry geom the_geom',
     osm_id: 'full_id @id',

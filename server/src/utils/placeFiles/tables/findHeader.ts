@@ -25,7 +25,7 @@ export default function findHeader(lines: string[]): Header {
             headings: Papa.parse<string[]>(line, {delimiter}).data[0] ?? [],
         })),
     );
-    const withName = candidates.filter(candidate => has(candidate, 'name'));
+    const withName = candidates.filter(candidate => has(candidate, 'name') || has(candidate, 'title'));
     const header = withName.find(hasPosition);
     if (header) {
         return header;

@@ -2,11 +2,11 @@ import type {Point} from '../../../rules/geometry';
 import centerOf from '../centerOf';
 import type {Tags} from '../OutsideRecord';
 
-const DEGREES = /^'?([-+]?)(\d*\.?\d+(?:e[-+]?\d+)?)(?:°(?:([\d.]+)['′])?(?:([\d.]+)["″])?)?([nsew]?)$/;
+const DEGREES = /^'?([-+]?)(\d*\.?\d+(?:e[-+]?\d+)?)(?:°(?:([\d.]+)['′])?(?:([\d.]+)(?:"|′′))?)?([nsew]?)$/;
 
 /** NaN unless it is like `-71.05`, `−71,05`, `71.05° W` or `71°03'00"W`. */
 function readDegrees(text = ''): number {
-    const plain = text.toLowerCase().replace(/\s/g, '').replace(',', '.').replace(/[−–]/, '-');
+    const plain = text.normalize('NFKC').toLowerCase().replace(/\s/g, '').replace(',', '.').replace(/[−–]/, '-');
     const [, sign, degrees, minutes = 0, seconds = 0, side] = plain.match(DEGREES) ?? [];
     const size = Number(degrees) + Number(minutes) / 60 + Number(seconds) / 3600;
     return sign === '-' || side === 's' || side === 'w' ? -size : size;

@@ -22,13 +22,11 @@ export default function recordsFromRows(rows: (Row | UnreadableRecord)[]): FileR
             return row;
         }
         const {label, columns} = row;
-        const id = osmIdOf(columns, isMap);
         return {
             label,
-            id,
+            id: osmIdOf(columns, isMap),
             point: row.point ?? pointOf(columns),
-            tags: columns,
-            isExcerpt: id !== undefined,
+            tags: isMap ? columns : {...columns, name: columns.name || columns.title},
             listing: {
                 category: isMap ? undefined : (columns.category ?? '').replace(/^(node|way|relation)$/, ''),
                 price: columns.price,

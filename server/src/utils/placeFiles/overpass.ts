@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {Point} from '../../rules/geometry';
 import centerOf from './centerOf';
-import type {FileRecord} from './OutsideRecord';
+import type {FileRecord, UnreadableRecord} from './OutsideRecord';
 
 const pointSchema = z.object({lat: z.number(), lon: z.number()});
 
@@ -21,7 +21,7 @@ const elementSchema = shapeSchema.extend({
 });
 type Shape = z.infer<typeof shapeSchema>;
 type Element = z.infer<typeof elementSchema>;
-type Index = Partial<Record<string, Map<number, Point[]>>>;
+type Index = Map<string, Map<number, Point[]>>;
 
 function pointsOf({lat, lon, center, bounds, geometry, nodes}: Shape, index: Index): Point[] {
     if (lat !== undefined && lon !== undefined) {
@@ -36,51 +36,50 @@ function pointsOf({lat, lon, center, bounds, geometry, nodes}: Shape, index: Ind
             {lat: bounds.maxlat, lon: bounds.maxlon},
         ];
     }
-    return geometry?.filter(point => point !== null) ?? nodes?.flatMap(id => index.node?.get(id) ?? []) ?? [];
+    return geometry?.filter(point => point !== null) ?? nodes?.flatMap(id => index.get('node')?.get(id) ?? []) ?? [];
 }
 
 /** Every element's points. An element may come twice, once with its tags and once with its position. */
 function indexPoints(elements: Element[]): Index {
-    const index: Index = {};
-    for (const type of ['node', 'way', 'relation']) {
-        const pointsById = (index[type] = new Map());
+    const index: Index = new Map(['node', 'way', 'relation'].map(type => [type, new Map()]));
+    for (const [type, pointsById] of index) {
         for (const element of elements.filter(candidate => candidate.type === type)) {
             const own = pointsOf(element, index);
             const ofMembers = element.members?.flatMap(
-                member => index[member.type]?.get(member.ref) ?? pointsOf(member, index),
+                member => index.get(member.type)?.get(member.ref) ?? pointsOf(member, index),
             );
-            if (own.length > 0 || ofMembers?.length) {
-                pointsById.set(element.id, own.length > 0 ? own : ofMembers);
+            const points = own.length > 0 ? own : ofMembers;
+            if (points?.length) {
+                pointsById.set(element.id, points);
             }
         }
     }
     return index;
 }
 
-export default function readOverpass(items: unknown[]): FileRecord[] {
-    const records: FileRecord[] = [];
-    const elements: Element[] = [];
-    items.forEach((item, position) => {
-        const {data, error} = elementSchema.safeParse(item);
-        if (error) {
-            const {type, id} = Object(item);
-            const label = type && id ? `${type}/${id}` : `element ${position + 1}`;
-            records.push({label, problem: `its ${String(error.issues[0]?.path[0] ?? 'content')} cannot be read`});
-        } else {
-            elements.push(data);
-        }
-    });
-    const index = indexPoints(elements);
-    for (const {type, id, tags} of elements) {
-        const pointsById = index[type];
-        if (tags && pointsById) {
-            records.push({
-                label: `${type}/${id}`,
-                id: `${type}/${id}`,
-                tags,
-                point: centerOf(pointsById.get(id) ?? []),
-            });
-        }
+export function readElement(item: unknown, position: number): Element | UnreadableRecord {
+    const {data, error} = elementSchema.safeParse(item);
+    if (!error) {
+        return data;
     }
-    return records;
+    const {type, id} = Object(item);
+    return {
+        label: typeof type === 'string' && typeof id === 'number' ? `${type}/${id}` : `element ${position + 1}`,
+        problem: `its ${String(error.issues[0]?.path[0] ?? 'content')} cannot be read`,
+    };
+}
+
+export function recordsFromElements(elements: (Element | UnreadableRecord)[]): FileRecord[] {
+    const index = indexPoints(elements.filter(element => 'type' in element));
+    return elements.flatMap<FileRecord>(element => {
+        if ('problem' in element) {
+            return element;
+        }
+        const {type, tags} = element;
+        const id = `${type}/${element.id}`;
+        // Overpass also lists areas and counts, which are not on the map.
+        return tags && index.has(type)
+            ? {label: id, id, tags, point: centerOf(index.get(type)?.get(element.id) ?? [])}
+            : [];
+    });
 }
