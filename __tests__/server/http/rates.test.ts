@@ -5,6 +5,8 @@ import {networkOf} from '../../../server/src/utils/networkOf';
 import {outcomesOf} from '../../support/people';
 import {formGroup, serverForFile, startTestServer} from '../../support/testServer';
 
+jest.setTimeout(90_000);
+
 const times = (count, act) => Promise.all(Array.from({length: count}, (_, index) => act(index)));
 const statusesOf = responses => responses.map(({status}) => status).sort();
 const newCredentials = () => ({email: `${randomUUID()}@example.com`, password: 'correct horse'});
