@@ -8,6 +8,8 @@ import type {Context} from './services/Context';
 import {SWEEP_INTERVAL_MS, sweepSessions} from './services/sessions/sweepSessions';
 
 const REQUESTS_FINISH_WITHIN_MS = 10_000;
+// Longer than a proxy's own, or it could send a request down a connection that is just being closed.
+const KEEP_ALIVE_MS = 125_000;
 // Every phone reconnects at once after a restart, which would overflow the default of 511.
 const PENDING_CONNECTIONS = 4096;
 
@@ -37,7 +39,7 @@ export default async function startServer(options: ServerOptions): Promise<Runni
     const opened = await openContext(options);
     const {context} = opened;
     const api = createHttpApp(context);
-    const http = createServer(options.surround?.(api, context) ?? api);
+    const http = createServer({keepAliveTimeout: KEEP_ALIVE_MS}, options.surround?.(api, context) ?? api);
     try {
         await opened.peers.listen();
         await once(
