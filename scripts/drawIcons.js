@@ -9,7 +9,7 @@ const ANDROID = 'android/app/src/main/res';
 const ANDROID_SCALES = {mdpi: 1, hdpi: 1.5, xhdpi: 2, xxhdpi: 3, xxxhdpi: 4};
 const IOS = 'ios/Noshnod/Images.xcassets';
 const ASSET_SCALES = {'': 1, '@2x': 2, '@3x': 3};
-const BAR_ICONS = ['cog', 'ellipsis-h', 'history', 'home', 'plus', 'user-friends', 'user-plus', 'users'];
+const BAR_ICONS = ['cog', 'ellipsis-h', 'history', 'home', 'user-friends', 'user-plus', 'users'];
 const POINTS = {bar: 24, notification: 24, launcher: 48, launchLogo: 96, adaptiveLayer: 108};
 
 const logo = readFileSync('assets/svg/logo.svg', 'utf8');

@@ -5,7 +5,7 @@ import type {Destination, ScreenName} from './Screens';
 export type TabName = 'Home' | 'History' | 'Friends' | 'Settings';
 
 /** The Font Awesome 5 icons that `assets/icons` holds as images, which native bars need. */
-export type BarIcon = 'home' | 'history' | 'user-friends' | 'cog' | 'plus' | 'user-plus' | 'users' | 'ellipsis-h';
+export type BarIcon = 'home' | 'history' | 'user-friends' | 'cog' | 'user-plus' | 'users' | 'ellipsis-h';
 
 export interface Tab {
     name: TabName;

@@ -7,7 +7,6 @@ export const barIcons: Record<BarIcon, ImageRequireSource> = {
     'ellipsis-h': require('../../../assets/icons/ellipsis-h.png'),
     history: require('../../../assets/icons/history.png'),
     home: require('../../../assets/icons/home.png'),
-    plus: require('../../../assets/icons/plus.png'),
     'user-friends': require('../../../assets/icons/user-friends.png'),
     'user-plus': require('../../../assets/icons/user-plus.png'),
     users: require('../../../assets/icons/users.png'),
