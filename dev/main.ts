@@ -54,7 +54,7 @@ async function main(): Promise<void> {
 }
 
 // npm passes Ctrl-C on, so the signal comes twice.
-new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve))
+new Promise(resolve => process.on('SIGINT', resolve).on('SIGTERM', resolve).on('SIGHUP', resolve))
     .then(() => stop())
     .finally(() => process.exit());
 

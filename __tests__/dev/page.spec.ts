@@ -100,6 +100,7 @@ test('a shared link opens on the other phone, and a notification opens the app f
 
     await ben.toggle('In background').check();
     await startSession(darasAccount, group);
+    await expect(dara.screen.getByRole('button', {name: 'Resume'})).toBeVisible();
     await expect(ben.controls.getByRole('button', {name: /Lunch/})).toBeVisible();
     await Promise.all([page.waitForEvent('framenavigated'), ben.press('Quit app')]);
     await ben.press(/Lunch/);

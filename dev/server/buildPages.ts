@@ -1,5 +1,6 @@
 import path from 'node:path';
 import type {BuildEnvironmentOptions, Rolldown} from 'vite';
+import OperatorError from '../../server/src/utils/OperatorError';
 
 const configFile = path.join(__dirname, '../browser/vite.config.mts');
 
@@ -15,15 +16,16 @@ export async function buildPages(outDir: string): Promise<void> {
     await runVite({outDir});
 }
 
-/** Builds, and builds again after every edit. Vite prints the error of a build that fails. */
-export async function watchPages(outDir: string, onBuilt: () => void): Promise<Rolldown.RolldownWatcher> {
+/** Builds, and builds again after every edit. Vite prints each failure, and only the first build's is fatal. */
+export async function watchPages(outDir: string, onBuilt: () => void): Promise<void> {
     const watcher = (await runVite({outDir, watch: {}, sourcemap: true})) as Rolldown.RolldownWatcher;
-    return new Promise(resolve => {
+    return new Promise((resolve, reject) => {
         watcher.on('event', ({code}) => {
             if (code === 'BUNDLE_END') {
                 onBuilt();
-            } else if (code === 'END') {
-                resolve(watcher);
+                resolve();
+            } else if (code === 'ERROR') {
+                reject(new OperatorError('The app does not build: fix the error above, and run this again.'));
             }
         });
     });

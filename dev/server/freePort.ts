@@ -2,7 +2,7 @@ import {once} from 'node:events';
 import {createServer, type AddressInfo} from 'node:net';
 import OperatorError from '../../server/src/utils/OperatorError';
 
-/** Checks that `port` is free, or finds a free one for 0. The local provider's address must be known before listening. */
+/** Checks that `port` is free, or finds a free one for 0. The local provider needs its address in advance. */
 export default async function freePort(port: number, host: string): Promise<number> {
     const probe = createServer().listen(port, host);
     try {

@@ -34,7 +34,7 @@ test('work done offline survives a restart, and is sent in order', async () => {
     expect(queued.map(({type}) => type)).toEqual(['swipe', 'chat.send', 'swipe', 'undo']);
 });
 
-test('operations go out without waiting for answers, and only the unanswered are resent, with the same ids', async () => {
+test('operations go out without waiting for answers, and only the unanswered are resent', async () => {
     realtime.intercept = (frame, answer) => frame.restaurantId === 'node/1' && answer();
     await Promise.all(['node/1', 'node/2', 'node/3'].map(id => phone.actions.swipe(id, 'like')));
     await withoutDelay(() => expect([receivedOperations().length, phone.unanswered.length]).toEqual([3, 2]));

@@ -1,6 +1,6 @@
 import {useLayoutEffect, type ReactElement} from 'react';
 import {useStore} from 'zustand';
-import Icon from '../Icon';
+import Logo from '../../../assets/svg/logo.svg';
 import NavigatorView from '../navigator/NavigatorView';
 import type BrowserPhone from './BrowserPhone';
 import './phone.css';
@@ -30,7 +30,7 @@ export default function PhoneView({phone}: Props): ReactElement {
             </div>
             {!isInFront && (
                 <button className="launcher" aria-label="Open Noshnod" onClick={() => phone.openApp()}>
-                    <Icon name="utensils" />
+                    <Logo width={62} height={62} aria-hidden />
                     Noshnod
                 </button>
             )}

@@ -91,16 +91,6 @@ body:has(.launcher) > :not(#root) {
     font: inherit;
     font-size: 12px;
     cursor: pointer;
-
-    .icon {
-        display: grid;
-        place-content: center;
-        width: 62px;
-        height: 62px;
-        border-radius: 14px;
-        background: #c2410c;
-        font-size: 28px;
-    }
 }
 
 .prompt,
