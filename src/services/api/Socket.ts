@@ -4,10 +4,9 @@ import type {Device, RawSocket} from '../../definitions/Device';
 import type {Unsubscribe} from '../../definitions/Observed';
 import type Credentials from '../account/Credentials';
 import {parseJson} from '../parseJson';
+import {retryDelayMs} from './backoff';
 import {TIMEOUT_MS} from './request';
 
-const FIRST_RETRY_MS = 250;
-const LONGEST_RETRY_MS = 30_000;
 const UNNOTICED_DROPS = 3;
 const LONGEST_SILENCE_MS = timings.heartbeatMs + TIMEOUT_MS;
 
@@ -78,9 +77,7 @@ export default class Socket {
             this.status.setState('offline');
         }
         this.hangUp();
-        const ceiling = Math.min(LONGEST_RETRY_MS, FIRST_RETRY_MS * 2 ** this.failures++);
-        // The jitter spreads out the phones that a restarting server let go of together.
-        this.timer = setTimeout(() => this.connect(), (ceiling * (1 + Math.random())) / 2);
+        this.timer = setTimeout(() => this.connect(), retryDelayMs(this.failures++));
     }
 
     private async connect(): Promise<void> {
