@@ -5,6 +5,8 @@ const HARMLESS = [
     // The action sheet asks for two things that only a phone has.
     /^Animated: `useNativeDriver` is not supported/,
     /^BackHandler is not supported on web/,
+    // Reanimated's reminder to developers that the system's setting is on.
+    /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Adds to `complaints` whatever the context's pages throw, or log as an error or a warning. */
