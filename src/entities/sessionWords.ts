@@ -37,13 +37,3 @@ export function explainEmptyDeck(view: SessionView): string {
         .filter(Boolean)
         .join(' ');
 }
-
-export function explainNoMatch(view: SessionView): string {
-    const {session, totals, userId} = view;
-    if (session.status === 'ended') {
-        return 'No place was liked by everyone this time.';
-    }
-    const chooser = session.hostId === userId ? 'You' : namesOf(view, [session.hostId]);
-    const rule = 'A place matches when everyone likes it.';
-    return totals.some(total => total.likes > 0) ? `${rule} ${chooser} can also choose a near-match.` : rule;
-}

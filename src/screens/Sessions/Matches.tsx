@@ -2,18 +2,17 @@ import type {Restaurant} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
-import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import MatchList from '../../components/MatchList';
 import {isActiveHost} from '../../entities/absences';
 import {decidedPlace, isRatable, matchedPlaces, nearMatches} from '../../entities/outcome';
 import {countedParticipants} from '../../entities/roster';
 import type {SessionView} from '../../entities/SessionView';
-import {explainNoMatch} from '../../entities/sessionWords';
 import {useDecide} from '../../hooks/useDecide';
 import {useNavigation} from '../../hooks/useNavigation';
 import {spacing} from '../../styles/theme';
 import Holdups from './show/Holdups';
+import NoMatch from './show/NoMatch';
 import RosterStrip from './show/RosterStrip';
 
 interface Props {
@@ -46,13 +45,7 @@ export default function SessionsMatches({view}: Props): ReactElement {
                     outcome={outcome}
                     onOpen={open}
                     onChoose={isHost ? decide.choose : undefined}
-                    whenEmpty={
-                        <EmptyState
-                            icon="heart"
-                            title={status === 'active' ? 'No matches yet' : 'No matches'}
-                            message={explainNoMatch(view)}
-                        />
-                    }
+                    whenEmpty={<NoMatch view={view} />}
                 />
             </ScrollView>
             {isHost && outcome.matches.length + outcome.nearMatches.length > 0 && (

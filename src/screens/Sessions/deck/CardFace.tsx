@@ -25,7 +25,7 @@ export default memo(function CardFace({place, plannedAt, actions, motion}: Props
     return (
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={styles.face}>
-                <PlaceCard place={place} plannedAt={plannedAt} minPictureHeight={104} mostNameLines={2} />
+                <PlaceCard place={place} plannedAt={plannedAt} minPictureHeight={80} mostNameLines={2} />
                 <Stamp decision="like" cardX={motion.x} />
                 <Stamp decision="pass" cardX={motion.x} />
             </View>

@@ -18,14 +18,15 @@ export default function Holdups({view, onGoOn}: Props): ReactElement {
     const {remind, takeOver} = useRosterActions(view);
     const now = useNow(5000);
     const awaitedIds = awaited(view).map(({userId}) => userId);
-    const whom = awaitedIds.length > 1 ? `${awaitedIds.length} people` : namesOf(view, awaitedIds);
     return (
         <>
             {awaitedIds.length > 0 && (
                 <ListRow
-                    icon="hourglass-half"
-                    title={`Waiting for ${whom}`}
-                    actions={<Button compact variant="soft" title="Remind them" onPress={remind} />}
+                    icon="bell"
+                    title="Remind them"
+                    subtitle={`Waiting for ${namesOf(view, awaitedIds)}`}
+                    indicator="share-alt"
+                    onPress={remind}
                 />
             )}
             {onGoOn && droppable(view, now).length > 0 && (
