@@ -13,7 +13,7 @@ export default function PermissionNotice({message}: Props): ReactElement {
     const {openSystemSettings} = useHandOff();
     useAnnouncement(message);
     return (
-        <HintBox tone="primary" message={message}>
+        <HintBox message={message}>
             <Button compact variant="plain" title="Open phone settings" onPress={openSystemSettings} />
         </HintBox>
     );

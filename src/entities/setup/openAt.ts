@@ -31,8 +31,8 @@ export function openAtChoices(chosen: string, now: number, zone: string): Choice
         .map(value => ({value, label: `${formatTime(value, zone)} ${formatDay(value, now, zone).toLowerCase()}`}));
 }
 
-/** The name of the area's time zone, unless its clocks agree with the phone's. */
+/** "Los Angeles time", unless the area's clocks agree with the phone's. Hermes on iOS cuts Intl's own names short. */
 export function nameOfOtherZone(zone: string, now: number): string | null {
-    const there = DateTime.fromMillis(now, {zone, locale: 'en-US'});
-    return there.offset === DateTime.fromMillis(now).offset ? null : (there.offsetNameLong ?? zone);
+    const agrees = DateTime.fromMillis(now, {zone}).offset === DateTime.fromMillis(now).offset;
+    return agrees ? null : `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
 }

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
-import PersonHeader from '../../components/PersonHeader';
 import Points, {type Point} from '../../components/Points';
 import ScrollScreen from '../../components/ScrollScreen';
 import type {ScreenParams} from '../../definitions/Screens';
@@ -9,6 +8,7 @@ import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useApiMutation, useApiQuery} from '../../hooks/useApi';
 import {useGroups} from '../../hooks/useGroups';
 import {useNavigation} from '../../hooks/useNavigation';
+import PersonHeader from './parts/PersonHeader';
 import SharedGroups from './parts/SharedGroups';
 
 type Props = ScreenParams['People/Block'];

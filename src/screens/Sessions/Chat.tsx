@@ -1,35 +1,26 @@
 import type {LegendListRef} from '@legendapp/list/react-native';
-import {useEffect, useMemo, useRef, type ReactElement} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {useMemo, useRef, type ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import EmptyState from '../../components/EmptyState';
 import Footer from '../../components/Footer';
 import Text from '../../components/Text';
 import {chatLines} from '../../entities/chatLines';
 import type {SessionView} from '../../entities/SessionView';
-import {useIsInFront} from '../../hooks/useNavigation';
-import {useSessionActions} from '../../hooks/useSession';
+import {useReadChat} from '../../hooks/useReadChat';
 import Composer from './chat/Composer';
 import MessageList from './chat/MessageList';
 
 interface Props {
     view: SessionView;
-    isShown: boolean;
 }
 
-export default function SessionsChat({view, isShown}: Props): ReactElement {
+export default function SessionsChat({view}: Props): ReactElement {
     const {session, messages, unsentMessages, userId} = view;
-    const actions = useSessionActions(session.id);
     const list = useRef<LegendListRef>(null);
     const lines = useMemo(() => chatLines({messages, unsentMessages, userId}), [messages, unsentMessages, userId]);
     const isOpen = session.status === 'active';
-    const isSeen = useIsInFront() && isShown;
-    useEffect(() => {
-        if (isSeen) {
-            actions.markChatRead();
-        }
-    }, [actions, isSeen, messages]);
-    useEffect(() => (isShown ? () => Keyboard.dismiss() : undefined), [isShown]);
+    useReadChat(view);
 
     return (
         <KeyboardAvoidingView behavior="padding" automaticOffset style={styles.panel}>
@@ -46,7 +37,7 @@ export default function SessionsChat({view, isShown}: Props): ReactElement {
                     <EmptyState
                         icon="comments"
                         title={isOpen ? 'No messages yet' : 'No messages'}
-                        message={isOpen ? "Say what you're hungry for. Only this session's people see it." : undefined}
+                        message={isOpen ? "Tell the others what you're hungry for." : undefined}
                     />
                 </ScrollView>
             )}

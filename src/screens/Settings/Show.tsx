@@ -1,7 +1,10 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import Avatar from '../../components/Avatar';
+import Button from '../../components/Button';
 import ListRow from '../../components/ListRow';
-import PersonHeader from '../../components/PersonHeader';
+import Panel from '../../components/Panel';
+import PanelHeader from '../../components/PanelHeader';
 import ScrollScreen from '../../components/ScrollScreen';
 import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
@@ -20,8 +23,14 @@ export default function SettingsShow(): ReactElement {
     const signOut = useSignOut();
     return (
         <ScrollScreen>
-            <PersonHeader person={me} title={me.displayName} subtitle={me.email} />
-            <ListRow icon="user-edit" title="Edit profile" onPress={() => showModal('Settings/Profile', {})} />
+            <Panel>
+                <PanelHeader
+                    leading={<Avatar person={me} size={56} />}
+                    title={me.displayName ?? ''}
+                    subtitle={me.email ?? 'Signed in through your provider'}
+                />
+                <Button compact variant="soft" title="Edit profile" onPress={() => showModal('Settings/Profile', {})} />
+            </Panel>
 
             <SectionTitle>Preferences</SectionTitle>
             <UnitsRow />

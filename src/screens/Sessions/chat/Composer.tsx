@@ -36,7 +36,7 @@ export default function Composer({sessionId, storedDraft, onSent}: Props): React
                         {problem}
                     </Text>
                     <Text variant="tiny" color={problem ? 'error' : 'muted'}>
-                        {`${length} / ${limits.messageLength}`}
+                        {`${length}/${limits.messageLength}`}
                     </Text>
                 </View>
             )}
@@ -82,6 +82,8 @@ const useStyles = makeStyles(({colors}) => ({
         backgroundColor: colors.surface,
         fontSize: typography.body.fontSize,
         color: colors.text,
+        outlineStyle: 'solid',
+        outlineWidth: 0,
     },
     send: {backgroundColor: colors.primary},
 }));

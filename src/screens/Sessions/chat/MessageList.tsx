@@ -39,7 +39,7 @@ function MessageList({sessionId, lines, people, hasOlderMessages, ref}: Props): 
                 />
             )}
             ListHeaderComponent={hasOlderMessages ? <NextPage title="Earlier messages" {...older} /> : null}
-            onStartReached={hasOlderMessages ? older.load : null}
+            onStartReached={hasOlderMessages && !older.error ? older.load : null}
             recycleItems={false}
             alignItemsAtEnd
             initialScrollAtEnd

@@ -48,7 +48,7 @@ export default function AreaFields(): ReactElement {
                     value={kind.value}
                     onChange={chooseKind}
                 />
-                {isDenied && (
+                {isDenied && !area.value && (
                     <PermissionNotice message="Location is off for Noshnod. Enter a city or ZIP code instead." />
                 )}
                 {area.value && (

@@ -17,11 +17,13 @@ interface Props {
     onChoose(area: Area): void;
 }
 
+const WHOLE_ZIP = /^\d{5}([- ]?\d{4})?$/;
+
 const KINDS = {
     text: {
         minLength: 2,
         notFound: 'No place has that name. Check the spelling, or try a town nearby.',
-        field: {label: 'City or area', placeholder: 'Boston, Brooklyn, Portland OR…', autoCapitalize: 'words'},
+        field: {label: 'City or area', placeholder: 'Boston, Brooklyn…', autoCapitalize: 'words'},
     },
     zip: {
         minLength: 3,
@@ -38,7 +40,7 @@ export default function AreaSearch({kind, autoFocus, onChoose}: Props): ReactEle
     useAnnouncement(isAnswered && areas.length > 0 ? countOf(areas.length, 'suggestion') : undefined);
 
     // A whole ZIP code can mean only one place. A name is the host's to confirm, since it may have been corrected.
-    const certain = kind === 'zip' && isAnswered && /^\s*\d{5}[\d\s-]*$/.test(text) ? areas[0] : undefined;
+    const certain = kind === 'zip' && isAnswered && WHOLE_ZIP.test(text.trim()) ? areas[0] : undefined;
     useEffect(() => {
         if (certain) {
             onChoose(certain);
@@ -61,7 +63,13 @@ export default function AreaSearch({kind, autoFocus, onChoose}: Props): ReactEle
                 <ErrorNotice error={error} onRetry={retry} />
             </Inset>
             {areas.map(area => (
-                <ListRow key={area.label} icon="map-marker-alt" title={area.label} onPress={() => onChoose(area)} />
+                <ListRow
+                    key={area.label}
+                    icon="map-marker-alt"
+                    title={area.label}
+                    indicator={null}
+                    onPress={() => onChoose(area)}
+                />
             ))}
         </>
     );

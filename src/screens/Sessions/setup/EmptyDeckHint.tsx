@@ -1,10 +1,12 @@
 import type {Area, DeckPreview} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import {useFormContext} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
-import HintBox from '../../../components/HintBox';
+import Text from '../../../components/Text';
 import {FILTER_TITLES, NO_FILTERS} from '../../../entities/setup/filters';
 import type {SetupDraft} from '../../../entities/setup/SetupDraft';
+import {spacing} from '../../../styles/theme';
 
 interface Props {
     preview: DeckPreview;
@@ -19,20 +21,29 @@ export default function EmptyDeckHint({preview}: Props): ReactElement {
         setValue('areaKind', 'text');
         setValue('area', area);
     };
-    return blamed ? (
-        <HintBox icon="filter" message={`The “${FILTER_TITLES[blamed]}” filter leaves no places.`}>
-            <Button
-                compact
-                variant="plain"
-                title="Clear this filter"
-                onPress={() => setValue(blamed, NO_FILTERS[blamed])}
-            />
-        </HintBox>
-    ) : (
-        <HintBox icon="map-marked-alt" message="Noshnod doesn't cover this area yet. Widen the radius, or try another.">
-            {nearest && (
-                <Button compact variant="plain" title={`Try ${nearest.label}`} onPress={() => moveTo(nearest)} />
+    const gap = `Noshnod doesn't cover this area yet.${nearest ? '' : ' Try another.'}`;
+    return (
+        <View style={styles.line}>
+            <Text variant="caption" style={styles.half}>
+                {blamed ? `The “${FILTER_TITLES[blamed]}” filter leaves no places.` : gap}
+            </Text>
+            {blamed && (
+                <Button compact variant="soft" title="Clear it" onPress={() => setValue(blamed, NO_FILTERS[blamed])} />
             )}
-        </HintBox>
+            {nearest && (
+                <Button
+                    compact
+                    variant="soft"
+                    title={`Try ${nearest.label}`}
+                    onPress={() => moveTo(nearest)}
+                    style={styles.half}
+                />
+            )}
+        </View>
     );
 }
+
+const styles = StyleSheet.create({
+    line: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+    half: {flex: 1},
+});

@@ -55,7 +55,7 @@ export default function FilterFields({preview}: Props): ReactElement {
             <SwitchRow
                 icon="compass"
                 title={FILTER_TITLES.somewhereNew}
-                subtitle="Leaves out what this group chose in the last 30 days."
+                subtitle="Skips the group's picks of the last 30 days."
                 {...somewhereNew}
             />
         </>

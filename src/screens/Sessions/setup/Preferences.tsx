@@ -43,7 +43,7 @@ export default function Preferences({memberCount}: Props): ReactElement {
                     name="note"
                     label="Note (optional)"
                     placeholder="Somewhere we can sit outside?"
-                    hint={`Everyone sees it on the deck. ${noteLength} / ${limits.noteLength}`}
+                    hint={`Everyone sees it on the deck. ${noteLength}/${limits.noteLength}`}
                     multiline
                     enterKeyHint="done"
                     submitBehavior="blurAndSubmit"

@@ -1,16 +1,17 @@
-import type {ComponentProps, ReactElement} from 'react';
+import type {Person} from '@noshnod/contract';
+import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {spacing} from '../styles/theme';
-import Avatar from './Avatar';
-import Inset from './Inset';
-import Text from './Text';
+import {spacing} from '../../../styles/theme';
+import Avatar from '../../../components/Avatar';
+import Inset from '../../../components/Inset';
+import Text from '../../../components/Text';
 
-interface Props extends Pick<ComponentProps<typeof Avatar>, 'person'> {
-    title: string | null;
-    subtitle: string | null;
+interface Props {
+    person: Person;
+    title: string;
+    subtitle: string;
 }
 
-/** The top of a screen that is about one person. */
 export default function PersonHeader({person, title, subtitle}: Props): ReactElement {
     return (
         <Inset style={styles.header}>
@@ -18,11 +19,9 @@ export default function PersonHeader({person, title, subtitle}: Props): ReactEle
             <Text role="heading" variant="title" centered style={[styles.line, styles.title]}>
                 {title}
             </Text>
-            {!!subtitle && (
-                <Text variant="caption" color="muted" centered style={styles.line}>
-                    {subtitle}
-                </Text>
-            )}
+            <Text variant="caption" color="muted" centered style={styles.line}>
+                {subtitle}
+            </Text>
         </Inset>
     );
 }
