@@ -114,10 +114,20 @@ test('opening a path in a tab closes modals and replaces what the tab had open',
     expectInFront('Friends/List');
 });
 
+test('opening a path keeps the screens that already lead there, and opens its last one afresh', async () => {
+    await run(() => navigator.openInTab('Home', [group]));
+    const groupId = frontId();
+    await run(() => navigator.openInTab('Home', [group, session]));
+    await run(() => navigator.close(frontId()));
+    expect(frontId()).toBe(groupId);
+    await run(() => navigator.openInTab('Home', [group]));
+    expect(frontId()).not.toBe(groupId);
+});
+
 test("the top bar's title and button are set apart, and the button calls its screen", async () => {
     const onPress = jest.fn();
     navigator.onTopBarButton(frontId(), onPress);
-    await run(() => navigator.setTopBar(frontId(), {button: {label: 'Add', icon: 'plus'}}));
+    await run(() => navigator.setTopBar(frontId(), {button: {label: 'Add', icon: 'user-plus'}}));
     await run(() => navigator.setTopBar(frontId(), {title: 'Lunch'}));
     fireEvent.press(front().getByText('Add'));
     expect(onPress).toHaveBeenCalledTimes(1);

@@ -1,3 +1,5 @@
+import isEqual from 'lodash/isEqual';
+import takeWhile from 'lodash/takeWhile';
 import {type Layout, Navigation, type Options} from 'react-native-navigation';
 import type {BarColors, Navigator, ScreenRegistration, Tab, TabName, TopBar} from '../../definitions/Navigator';
 import type {Unsubscribe} from '../../definitions/Observed';
@@ -62,12 +64,15 @@ export default class NativeNavigator implements Navigator {
         await this.dismissModals({isAnimated: true});
         Navigation.mergeOptions(TAB_BAR_ID, {bottomTabs: {currentTabId: tab}});
         const [first, ...pushed] = this.screens.inStack(tab);
-        if (first && pushed.length > 0) {
-            this.screens.remove(pushed);
-            await Navigation.popToRoot(first.id);
+        // Screens that already lead the right way stay, so that the user does not see them close and reopen.
+        const way = path.slice(0, -1);
+        const kept = takeWhile(pushed, ({destination}, index) => isEqual(destination, way[index]));
+        let top = kept.at(-1) ?? first;
+        if (top && pushed.length > kept.length) {
+            this.screens.remove(pushed.slice(kept.length));
+            await Navigation.popTo(top.id);
         }
-        let top = first;
-        for (const destination of path) {
+        for (const destination of path.slice(kept.length)) {
             top = await this.pushOn(top, destination, {isAnimated: destination === path.at(-1)});
         }
     }
