@@ -46,6 +46,8 @@ export default function Button({
             radius={radii.control}
             containerStyle={[disabled && styles.disabled, style]}
             buttonStyle={[styles.button, compact && styles.compact, fill]}
+            // Android's ripple takes this color. The default, white, would not show on a pale button.
+            titleStyle={{color: colors[ink]}}
             disabledStyle={fill}>
             {loading ? (
                 <ActivityIndicator color={colors[ink]} aria-hidden />
