@@ -25,7 +25,7 @@ export default function GroupsShow({groupId}: Props): ReactElement {
     const me = useMe();
     const refresh = useRefresh();
     const {leave, isLeaving} = useGroupActions(useNavigation().close);
-    useTitle(useGroup(groupId).data?.name);
+    useTitle(useGroup(groupId).data?.name ?? 'Group');
     useNotificationPrompt();
     if (isLeaving) {
         return (

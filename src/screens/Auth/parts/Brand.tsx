@@ -12,8 +12,8 @@ export default function Brand(): ReactElement {
             <Text role="heading" variant="display" style={styles.name}>
                 Noshnod
             </Text>
-            <Text color="muted" centered style={styles.promise}>
-                Swipe restaurants together. Eat where everyone says yes.
+            <Text color="muted" centered>
+                {'Swipe restaurants together.\nEat where everyone says yes.'}
             </Text>
         </Inset>
     );
@@ -28,5 +28,4 @@ const styles = StyleSheet.create({
         paddingVertical: spacing.lg,
     },
     name: {marginTop: spacing.sm},
-    promise: {maxWidth: 240},
 });

@@ -1,7 +1,7 @@
 import type {SignInProvider} from '@noshnod/contract';
-import {Divider} from '@rneui/themed';
+import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Inset from '../../../components/Inset';
@@ -14,6 +14,7 @@ interface Props {
 }
 
 export default function ProviderButtons({providers}: Props): ReactElement | null {
+    const styles = useStyles();
     const {mutate: signIn, variables: chosen, isPending, error} = useSocialSignIn();
     if (providers.length === 0) {
         return null;
@@ -21,11 +22,11 @@ export default function ProviderButtons({providers}: Props): ReactElement | null
     return (
         <Inset>
             <View style={styles.separator}>
-                <Divider style={styles.line} />
+                <View style={styles.line} />
                 <Text variant="caption" color="muted">
                     or
                 </Text>
-                <Divider style={styles.line} />
+                <View style={styles.line} />
             </View>
             {providers.map(provider => (
                 <Button
@@ -42,7 +43,7 @@ export default function ProviderButtons({providers}: Props): ReactElement | null
     );
 }
 
-const styles = StyleSheet.create({
+const useStyles = makeStyles(({colors}) => ({
     separator: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-    line: {flex: 1},
-});
+    line: {flex: 1, height: 1, backgroundColor: colors.divider},
+}));

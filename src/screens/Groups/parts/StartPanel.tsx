@@ -18,7 +18,7 @@ export default function StartPanel({group}: Props): ReactElement {
                 subtitle={
                     group.members.length > 1
                         ? 'Swipe at your own pace. Places that you all like become matches.'
-                        : 'Invite the others first, or start now and add them as they join.'
+                        : "It's just you so far. Share the code first, or start now and add the others as they join."
                 }
             />
             <Button

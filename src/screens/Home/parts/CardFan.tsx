@@ -1,22 +1,20 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import CuisineArt from '../../../components/CuisineArt';
 import {radii, RAISED_SHADOW, spacing} from '../../../styles/theme';
 
-const CUISINES = {left: 'sushi', middle: 'pizza', right: 'taco'};
-
 /** A glimpse of the deck, for someone who has never seen one. */
 export default function CardFan(): ReactElement {
-    const drawCard = (position: keyof typeof CUISINES): ReactElement => (
-        <View style={[styles.card, styles[position]]}>
-            <CuisineArt place={{id: position, kind: 'restaurant', cuisine: [CUISINES[position]]}} size={84} />
+    const drawCard = (cuisine: string, position: ViewStyle): ReactElement => (
+        <View style={[styles.card, position]}>
+            <CuisineArt place={{id: cuisine, kind: 'restaurant', cuisine: [cuisine]}} size={84} />
         </View>
     );
     return (
         <View style={styles.fan}>
-            {drawCard('left')}
-            {drawCard('middle')}
-            {drawCard('right')}
+            {drawCard('sushi', styles.left)}
+            {drawCard('pizza', styles.middle)}
+            {drawCard('taco', styles.right)}
         </View>
     );
 }
