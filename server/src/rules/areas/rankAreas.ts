@@ -14,15 +14,20 @@ const WEIGHTS: Record<Closeness, {own: number; alias: number}> = {
     typo: {own: 0.01, alias: 0.001},
 };
 const SMALLEST_POPULATION = 500;
-/** Where the data has restaurants is where this server's users eat. */
 const COVERED_WEIGHT = 10;
+const SMALLEST_COVERED_POPULATION = 50_000;
+
+/** Where the data has restaurants is where this server's users eat, so such an area counts as a larger one. */
+function sizeOf({population}: AreaName, isCovered: boolean): number {
+    return isCovered
+        ? Math.max(population * COVERED_WEIGHT, SMALLEST_COVERED_POPULATION)
+        : Math.max(population, SMALLEST_POPULATION);
+}
 
 /** Likeliest first, and each area once, however many of its names were hit. */
 export function rankAreas(hits: readonly AreaHit[], coveredLabels: readonly string[] = []): AreaHit[] {
     const weigh = ({area, closeness}: AreaHit): number =>
-        Math.max(area.population, SMALLEST_POPULATION) *
-        WEIGHTS[closeness][area.isAlias ? 'alias' : 'own'] *
-        (coveredLabels.includes(area.label) ? COVERED_WEIGHT : 1);
+        sizeOf(area, coveredLabels.includes(area.label)) * WEIGHTS[closeness][area.isAlias ? 'alias' : 'own'];
     return hits
         .toSorted((first, second) => weigh(second) - weigh(first) || (first.area.label < second.area.label ? -1 : 1))
         .filter((hit, _, ranked) => hit === ranked.find(({area}) => area.label === hit.area.label));

@@ -16,10 +16,8 @@ export async function listPastSessions(
         .orderBy({'session.startedAt': 'DESC', 'session.id': 'DESC'})
         .limit(limits.sessionsPerPage + 1);
     if (before) {
-        query.andWhere(
-            '(session.startedAt, session.id) < (SELECT "startedAt", id FROM sessions WHERE id = :before AND "groupId" = :groupId)',
-            {before, groupId},
-        );
+        const lastSeen = 'SELECT "startedAt", id FROM sessions WHERE id = :before AND "groupId" = :groupId';
+        query.andWhere(`(session.startedAt, session.id) < (${lastSeen})`, {before, groupId});
     }
     const sessions = await query.getMany();
     return {

@@ -6,10 +6,11 @@ import {scheduleOf} from '../../rules/hours/weeklyHours';
 import {timeZoneAt} from '../../utils/timeZoneAt';
 import {visitInTurns} from '../../utils/turns';
 import type {Context} from '../Context';
+import {chooseCandidates} from './chooseCandidates';
 import {describeCoverageGap} from './coverage';
 import {findCandidates} from './findCandidates';
 import {findRestaurants} from './findRestaurants';
-import {chooseCandidates, prepareFilters} from './searchPlaces';
+import {prepareFilters} from './prepareFilters';
 
 export interface Deck {
     /** In the deck's order. */

@@ -16,6 +16,8 @@ interface Guess {
 
 /** A large city has many aliases that begin alike, so this is well above the number of suggestions. */
 const MAX_PREFIX_ROWS = 100;
+/** Each further word costs another thousand corrections to look up. */
+const MAX_MISSPELLED_WORDS = 4;
 
 const qualifiers = new Qualifiers(JSON.parse(brotliDecompressSync(readFileSync(STATES_FILE)).toString()));
 
@@ -41,6 +43,7 @@ export async function findMisspelled(db: DataSource, words: string[]): Promise<A
     // The "MA" of "Portland, MA" is a state, and no slip for "Portlandia".
     const endsInState = words.length > 1 && qualifiers.isStateOrCountry(joinWords(words.slice(-1)));
     const guesses = listReadings(words)
+        .slice(0, MAX_MISSPELLED_WORDS)
         .filter(({qualifier}) => qualifier !== '' || !endsInState)
         .map(({name, qualifier}) => ({keys: listCorrections(name), qualifier}));
     const found = await findGuessed(db, words, guesses);

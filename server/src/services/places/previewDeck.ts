@@ -1,14 +1,14 @@
 import type {DeckPreview, DeckSearch, FilterName} from '@noshnod/contract';
-import type {Candidate} from '../../rules/candidates/Candidate';
 import {takeCensus} from '../../rules/candidates/census';
 import type {Filter} from '../../rules/candidates/filters';
 import {centerOf} from '../../rules/candidates/centerOf';
 import {timeZoneAt} from '../../utils/timeZoneAt';
 import {requireMember} from '../access';
 import type {Context} from '../Context';
+import {chooseCandidates} from './chooseCandidates';
 import {describeCoverageGap} from './coverage';
 import {findCandidates} from './findCandidates';
-import {chooseCandidates, prepareFilters} from './searchPlaces';
+import {prepareFilters} from './prepareFilters';
 
 type CountCards = (filters: readonly Filter[]) => Promise<number>;
 

@@ -25,7 +25,9 @@ const NODES_PER_BATCH = 1000;
 function toAreaNames({id, name, otherNames, kind, lat, lon}: PlaceNode, {town, stateId}: Town): AreaName[] {
     const label = `${name}, ${SETTLEMENTS.includes(kind) ? town.split(', ').at(-1) : town}`;
     const area = {label, lat, lon, population: NOMINAL_POPULATION, stateId, town: null, nodeId: id};
-    return countCodePoints(label) > limits.areaLength ? [] : listKeys(name, otherNames).map(key => ({...key, ...area}));
+    return listKeys(name, otherNames)
+        .filter(({key}) => [key, label].every(text => countCodePoints(text) <= limits.areaLength))
+        .map(key => ({...key, ...area}));
 }
 
 async function saveBatch(manager: EntityManager, nodes: readonly PlaceNode[]): Promise<void> {

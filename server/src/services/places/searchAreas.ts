@@ -10,6 +10,10 @@ import {listCoveredLabels} from './coverage';
 import {endsInStateOf, findBegun, findMisspelled, findNamed} from './findAreaNames';
 
 const MAX_SUGGESTIONS = 8;
+/** More than are shown, so that a small place can rise among the suggestions by having restaurants. */
+const MAX_CONTENDERS = 24;
+/** Nearly twice as many as the gazetteer's longest label has. */
+const MAX_WORDS = 20;
 const ZIP_OF_CITY_KM = 50;
 
 const toHits = (areas: AreaName[], closeness: Closeness): AreaHit[] => areas.map(area => ({area, closeness}));
@@ -19,7 +23,7 @@ async function searchWords(db: DataSource, words: string[]): Promise<AreaName[]>
     const [named, begun] = await Promise.all([findNamed(db, words), findBegun(db, words)]);
     const misspelled = [...named, ...begun].some(isWellKnown) ? [] : await findMisspelled(db, words);
     const hits = [...toHits(named, 'exact'), ...toHits(begun, 'prefix'), ...toHits(misspelled, 'typo')];
-    const likeliest = rankAreas(hits).slice(0, MAX_SUGGESTIONS);
+    const likeliest = rankAreas(hits).slice(0, MAX_CONTENDERS);
     const coveredLabels = likeliest.length > 1 ? await listCoveredLabels(db.manager, toAreas(likeliest)) : [];
     return toAreas(rankAreas(likeliest, coveredLabels));
 }
@@ -36,7 +40,7 @@ function agreesWith(zipArea: AreaName, words: string[], areas: AreaName[]): bool
 /** The towns, neighborhoods and ZIP codes that a text may mean, best first. */
 export async function searchAreas({db}: Context, text: string): Promise<Area[]> {
     const {zip, words} = readAreaText(text);
-    const areas = words.length > 0 ? await searchWords(db, words) : [];
+    const areas = words.length > 0 && words.length <= MAX_WORDS ? await searchWords(db, words) : [];
     const zipArea = zip && (await db.manager.findOneBy(AreaName, {key: zip}));
     const best = zipArea && agreesWith(zipArea, words, areas) ? [zipArea, ...areas] : areas;
     return best.slice(0, MAX_SUGGESTIONS).map(({label, lat, lon}) => ({label, lat, lon}));

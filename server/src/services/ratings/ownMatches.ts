@@ -4,7 +4,7 @@ import Membership from '../../entities/Membership';
 import Participant from '../../entities/Participant';
 import Session from '../../entities/Session';
 
-/** What a user may rate: each `match` of an ended `session` that they took part in, in a group that they are still in. */
+/** What a user may rate: each `match` of an ended `session` that they took part in, in one of their groups. */
 export function selectOwnMatches(manager: EntityManager, userId: string): SelectQueryBuilder<Session> {
     return manager
         .createQueryBuilder(Session, 'session')

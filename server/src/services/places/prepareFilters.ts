@@ -1,12 +1,8 @@
 import {timings, type DeckSearch} from '@noshnod/contract';
 import Restaurant from '../../entities/Restaurant';
 import Session from '../../entities/Session';
-import type {Candidate} from '../../rules/candidates/Candidate';
 import {listFilters, type Filter} from '../../rules/candidates/filters';
-import {nearestFirst} from '../../rules/candidates/ordering';
-import Shortlist from '../../rules/candidates/Shortlist';
 import Refusal from '../../utils/Refusal';
-import {visitInTurns} from '../../utils/turns';
 import type {Context} from '../Context';
 
 /** For a phone whose clock is off, and a host who lingers over the form. */
@@ -36,19 +32,4 @@ export async function prepareFilters(context: Context, groupId: string | null, s
     checkOpenAt(search, now);
     const recentChains = search.somewhereNew && groupId ? await listRecentChains(context, groupId, now) : [];
     return listFilters(search, now, new Set(recentChains));
-}
-
-/** Works in turns, because the first late-night search of a day reads the hours of a thousand places. */
-export async function chooseCandidates(
-    candidates: readonly Candidate[],
-    filters: readonly Filter[],
-    search: DeckSearch,
-): Promise<Candidate[]> {
-    const shortlist = new Shortlist(filters, search);
-    await visitInTurns(
-        nearestFirst(candidates),
-        candidate => shortlist.offer(candidate),
-        () => shortlist.isSettled,
-    );
-    return shortlist.choose();
 }
