@@ -1,5 +1,4 @@
 import type {DestinationStream} from 'pino';
-import {DataSource, type DataSourceOptions} from 'typeorm';
 import Switchboard from './realtime/Switchboard';
 import {createProviderKeys} from './services/accounts/createProviderKeys';
 import type {Context, PushSender} from './services/Context';
@@ -11,10 +10,12 @@ import {COMMITS_AT_ONCE} from './services/sessions/storage/WriteQueue';
 import BackgroundTasks from './utils/BackgroundTasks';
 import type {Clock} from './utils/clock';
 import {openDatabase} from './utils/database';
+import {describePool} from './utils/describePool';
 import {createLogger} from './utils/logger';
 import Peers from './utils/peers/Peers';
 import type {Settings} from './utils/settings';
 
+const SHARED_CONNECTIONS = 10;
 // One to listen to the other servers, and one to notify them.
 const PEER_CONNECTIONS = 2;
 
@@ -40,13 +41,15 @@ export default async function openContext({
     logDestination,
 }: ContextOptions): Promise<OpenContext> {
     const log = createLogger(settings, logDestination);
-    const db = await openDatabase(settings.DATABASE_URL);
-    const reservedDb = await new DataSource({
-        ...db.options,
-        poolSize: COMMITS_AT_ONCE + PEER_CONNECTIONS,
-    } as DataSourceOptions).initialize();
+    // Migrations may take longer than the pools below allow.
+    await (await openDatabase(settings.DATABASE_URL)).destroy();
+    // A connection can be lost between a commit and its reply, and then nobody is told of that commit.
+    const onConnectionLost = (): void => peers.reportLostNews();
+    const db = describePool(settings, SHARED_CONNECTIONS, onConnectionLost);
+    const reservedDb = describePool(settings, COMMITS_AT_ONCE + PEER_CONNECTIONS, onConnectionLost);
+    const peers = new Peers(reservedDb, log, settings.DATABASE_TIMEOUT_SECONDS * 1000);
+    await Promise.all([db.initialize(), reservedDb.initialize()]);
     const tasks = new BackgroundTasks(log);
-    const peers = new Peers(reservedDb, log);
     const connections = new Switchboard(peers, {db, settings, tasks});
     const sessions = new SessionCache(db);
     const context: Context = {

@@ -20,7 +20,7 @@ export function serveSockets(
     http: Server,
     {context, switchboard, peers}: {context: Context; switchboard: Switchboard; peers: Peers},
 ): Sockets {
-    const {settings, sessions, tasks} = context;
+    const {settings, sessions, tasks, log} = context;
     const subscriptions = new Subscriptions(context);
     const eventRate = new RateLimiterMemory({points: settings.SOCKET_EVENTS_PER_MINUTE, duration: 60});
     const hub: Hub = {context, switchboard, subscriptions, eventRate};
@@ -40,10 +40,12 @@ export function serveSockets(
         socket.on('close', () => connections.delete(connection));
     });
 
+    // ws passes on the HTTP server's errors, such as running out of file descriptors. Unheard, one ends the process.
+    server.on('error', error => log.error({err: error}, 'accepting a connection failed'));
+
+    peers.on('missed', () => tasks.run('catching up', () => resync(hub)));
     peers.on('news', news => {
-        if (news.type === 'missed') {
-            tasks.run('catching up', () => resync(hub));
-        } else if (news.type === 'committed' && subscriptions.bySession.has(news.sessionId)) {
+        if (news.type === 'committed' && subscriptions.bySession.has(news.sessionId)) {
             // Reading it is what tells the subscribers. If that fails, the next heartbeat does.
             sessions.read(news.sessionId).catch(() => undefined);
         }

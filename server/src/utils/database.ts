@@ -1,9 +1,10 @@
+import type {PoolConfig} from 'pg';
 import {DataSource} from 'typeorm';
 import {entities} from '../entities';
 import {migrations} from '../migrations';
 import OperatorError from './OperatorError';
 
-export function describeDatabase(url: string): DataSource {
+export function describeDatabase(url: string, pool?: PoolConfig): DataSource {
     return new DataSource({
         type: 'postgres',
         url,
@@ -15,7 +16,7 @@ export function describeDatabase(url: string): DataSource {
         connectTimeoutMS: 10_000,
         applicationName: 'noshnod',
         // Without this, a query to a database host that has vanished would hold its connection forever.
-        extra: {keepAlive: true, keepAliveInitialDelayMillis: 10_000},
+        extra: {keepAlive: true, keepAliveInitialDelayMillis: 10_000, ...pool},
     });
 }
 

@@ -50,6 +50,7 @@ export const settingsSchema = z.object({
         protocol: /^postgres(ql)?$/,
         error: 'must be a PostgreSQL address, like postgres://user:password@host/noshnod',
     }),
+    DATABASE_TIMEOUT_SECONDS: wholeNumber(10, 1, 3600),
     JWT_SECRET: z.string(SECRET_ADVICE).refine(looksRandom, SECRET_ADVICE),
     PORT: wholeNumber(3000, 0, 65535),
     HOST: z.string().optional(),

@@ -1,29 +1,28 @@
-import {once} from 'node:events';
+import {EventEmitter, once} from 'node:events';
 import {setTimeout as sleep} from 'node:timers/promises';
 import type {Client} from 'pg';
 import type {Logger} from 'pino';
 import type {DataSource} from 'typeorm';
 
 export const CHANNEL = 'noshnod';
-const PING_INTERVAL_MS = 10_000;
 const RETRY_MS = 500;
 
-interface Handlers {
-    onPayload(payload: string): void;
-    /** Whatever was sent before this call may have been missed. */
-    onListening(): void;
+interface Events {
+    payload: [payload: string];
+    /** Whatever was sent before this may have been missed. */
+    listening: [];
 }
 
-/** Keeps a connection listening to the other servers, however often it drops or stalls. */
-export default class Listener {
+/** Keeps a connection listening to the other servers, however often it drops. */
+export default class Listener extends EventEmitter<Events> {
     private readonly closing = new AbortController();
     private readonly closed: Promise<void>;
 
     constructor(
         private readonly db: DataSource,
         private readonly log: Logger,
-        private readonly handlers: Handlers,
     ) {
+        super();
         this.closed = this.keepListening();
     }
 
@@ -49,24 +48,14 @@ export default class Listener {
     }
 
     private async listenUntilLost(client: Client): Promise<void> {
-        const end = (): Promise<void> => client.end();
-        let isAnswering = true;
-        const pinger = setInterval(() => {
-            if (!isAnswering) {
-                return end();
-            }
-            isAnswering = false;
-            return client.query('SELECT 1').then(() => (isAnswering = true), end);
-        }, PING_INTERVAL_MS);
         try {
-            client.on('notification', ({payload = ''}) => this.handlers.onPayload(payload));
+            client.on('notification', ({payload = ''}) => this.emit('payload', payload));
             await client.query(`LISTEN ${CHANNEL}`);
-            this.handlers.onListening();
+            this.emit('listening');
             await once(client, 'end', {signal: this.closing.signal});
         } finally {
-            clearInterval(pinger);
             // The pool must never hand out a connection that is still listening.
-            void end();
+            void client.removeAllListeners('notification').end();
         }
     }
 }
