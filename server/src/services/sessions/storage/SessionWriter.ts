@@ -3,6 +3,7 @@ import type {DataSource} from 'typeorm';
 import {notInSession} from '../../../rules/session/guards';
 import type {SessionState} from '../../../rules/session/SessionState';
 import type {Clock} from '../../../utils/clock';
+import {isOutage} from '../../../utils/isOutage';
 import {isRejectedData} from '../../../utils/isRejectedData';
 import Refusal from '../../../utils/Refusal';
 import {transact, type Transaction} from '../../../utils/transact';
@@ -24,7 +25,7 @@ interface Parts {
 
 /** The one writer of sessions. Orders that arrive during a commit share the next one. */
 export default class SessionWriter {
-    private readonly queue = new WriteQueue(turns => this.commitTogether(turns));
+    private readonly queue = new WriteQueue(turns => this.commit(turns));
 
     constructor(private readonly parts: Parts) {}
 
@@ -59,27 +60,33 @@ export default class SessionWriter {
         return state;
     }
 
+    private async commit(turns: Turn[]): Promise<void> {
+        const storedIds = await this.commitTogether(turns).catch(error => {
+            if (isOutage(error)) {
+                throw error;
+            }
+            // One session may be to blame, and must not take the others with it.
+            return new Set();
+        });
+        for (const turn of turns.filter(({sessionId}) => !storedIds.has(sessionId))) {
+            this.commitAlone(turn, turn.orders).catch(error => turn.fail(error));
+        }
+    }
+
     /** Decides from cached states, and checks their versions in the statement that stores the results. */
-    private async commitTogether(turns: Turn[]): Promise<void> {
+    private async commitTogether(turns: Turn[]): Promise<Set<string>> {
         const {reservedDb, sessions, clock} = this.parts;
         const now = clock.now().getTime();
         const planned = turns.flatMap(turn => {
             const cached = sessions.peek(turn.sessionId);
             return cached ? {turn, ...planChange(cached, turn.orders, now)} : [];
         });
-        const storedIds = await storeChanges(reservedDb.manager, planned).catch(error => {
-            if (isRejectedData(error)) {
-                return new Set();
-            }
-            throw error;
-        });
+        const storedIds = await storeChanges(reservedDb.manager, planned);
         for (const change of planned.filter(({turn}) => storedIds.has(turn.sessionId))) {
             change.turn.answer(change);
             this.publish(change);
         }
-        for (const turn of turns.filter(({sessionId}) => !storedIds.has(sessionId))) {
-            this.commitAlone(turn, turn.orders).catch(error => turn.fail(error));
-        }
+        return storedIds;
     }
 
     /** For a session that is not cached, that another server has changed, or that may hold a bad order. */
