@@ -3,6 +3,7 @@ import {LessThan, Raw, type EntityManager} from 'typeorm';
 import Message from '../../entities/Message';
 import {requireSeat} from '../../rules/session/guards';
 import type {SessionState} from '../../rules/session/SessionState';
+import {requireMember} from '../access';
 import type {Context} from '../Context';
 
 /** A page of the messages that this state holds, without those of people whom the viewer has blocked. */
@@ -41,5 +42,6 @@ export async function listMessages(
 ): Promise<MessagePage> {
     const state = await sessions.read(sessionId);
     requireSeat(state, userId);
+    await requireMember(db.manager, state.groupId, userId);
     return findMessages(db.manager, state, userId, before);
 }

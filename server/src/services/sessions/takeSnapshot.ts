@@ -21,6 +21,7 @@ const SETUP_FIELDS = [
     'coverageGap',
 ] as const;
 
+// An ended session keeps its participants, even those who have since lost the group.
 const SQL = `
     SELECT sessions.*,
         (SELECT name FROM groups WHERE id = sessions."groupId") AS "groupName",
@@ -30,7 +31,8 @@ const SQL = `
             WHERE id = ANY($3::uuid[] || ARRAY(SELECT "userId" FROM memberships WHERE "groupId" = sessions."groupId"))
             ORDER BY id
         ) AS person) AS people
-    FROM sessions WHERE id = $1`;
+    FROM sessions
+    WHERE id = $1 AND EXISTS (SELECT FROM memberships WHERE "groupId" = sessions."groupId" AND "userId" = $2)`;
 
 type Row = Session & {groupName: string; blockedIds: string[]; people: User[]};
 
