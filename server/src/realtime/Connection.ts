@@ -53,6 +53,8 @@ export default class Connection {
         if (this.client) {
             this.hub.subscriptions.flush(this.client);
         }
+        // This sends the answers that are waiting for a snapshot.
+        this.forget();
         this.line.close(closeCodes.shuttingDown);
     }
 

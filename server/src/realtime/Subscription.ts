@@ -1,4 +1,4 @@
-import type {Answer} from '@noshnod/contract';
+import type {Answer, Snapshot} from '@noshnod/contract';
 import {eventsBetween, mayWait} from '../factories/session/eventsBetween';
 import type {SessionState} from '../rules/session/SessionState';
 import type {Client} from './Client';
@@ -18,6 +18,14 @@ export default class Subscription {
     learn(state: SessionState): void {
         if (state.version > (this.latest?.version ?? -1)) {
             this.latest = state;
+        }
+    }
+
+    /** Two snapshots can be under way at once, and the older one must not take the phone back. */
+    async sendSnapshot(state: SessionState, snapshot: Snapshot): Promise<void> {
+        if (state.version >= (this.sent?.version ?? 0)) {
+            this.sent = state;
+            await new Promise<void>(resolve => this.client.line.send({type: 'snapshot', snapshot}, resolve));
         }
     }
 

@@ -41,9 +41,8 @@ export default class Subscriptions {
             const snapshot = await takeSnapshot(this.context, state, client.userId);
             subscription.learn(state);
             requireSeat(subscription.latest ?? state, client.userId);
-            subscription.sent = state;
             this.due.add(subscription);
-            await new Promise<void>(resolve => client.line.send({type: 'snapshot', snapshot}, resolve));
+            await subscription.sendSnapshot(state, snapshot);
         } catch (error) {
             if (error instanceof Refusal) {
                 return this.turnAway(subscription);

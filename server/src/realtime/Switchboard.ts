@@ -63,8 +63,14 @@ export default class Switchboard implements Connections {
             return client.line.send(event);
         }
         this.context.tasks.run('reading blocks', async () => {
-            client.blockedIds = await listBlockedIds(this.context.db.manager, client.userId);
-            client.line.send(event);
+            try {
+                client.blockedIds = await listBlockedIds(this.context.db.manager, client.userId);
+                client.line.send(event);
+            } catch (error) {
+                // Left open, the socket could be sent the messages of someone just blocked.
+                client.line.close(closeCodes.tryAgainLater);
+                throw error;
+            }
         });
     }
 }

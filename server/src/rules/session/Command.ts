@@ -15,7 +15,7 @@ export interface Deal {
 export type Command =
     | Operation
     | ({type: 'start'} & Deal)
-    | ({type: 'redeal'} & Deal)
+    | ({type: 'redeal'; favoritesFirst: boolean} & Deal)
     | {type: 'askToJoin'}
     | {type: 'add'; entrants: readonly Entrant[]}
     | {type: 'leave'}

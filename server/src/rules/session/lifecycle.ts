@@ -1,6 +1,6 @@
 import Refusal from '../../utils/Refusal';
 import {takeOver} from './absences';
-import type {Deal, Origin} from './Command';
+import type {CommandOf, Deal, Origin} from './Command';
 import {requireHost} from './guards';
 import {seat} from './roster';
 import type {Card, SessionState} from './SessionState';
@@ -20,7 +20,11 @@ export function requireRedealable(state: SessionState, userId: string): void {
     }
 }
 
-export function redeal(state: SessionState, {candidateIds, entrants}: Deal, {userId, now}: Origin): SessionState {
+export function redeal(
+    state: SessionState,
+    {candidateIds, entrants, favoritesFirst}: CommandOf<'redeal'>,
+    {userId, now}: Origin,
+): SessionState {
     requireRedealable(state, userId);
     const participants = state.participants.map(held => ({
         ...held,
@@ -28,7 +32,7 @@ export function redeal(state: SessionState, {candidateIds, entrants}: Deal, {use
         joinedAt: now,
         hiddenIds: entrants.find(entrant => entrant.userId === held.userId)?.hiddenIds ?? [],
     }));
-    return {...state, participants, deals: state.deals + 1, cards: freshCards(candidateIds)};
+    return {...state, participants, favoritesFirst, deals: state.deals + 1, cards: freshCards(candidateIds)};
 }
 
 export function end(state: SessionState, {userId, now}: Origin): SessionState {

@@ -99,7 +99,7 @@ export async function editSession(
         const entrants = await findEntrants(manager, await listMemberIds(manager, state.groupId), candidateIds);
         return writer.submitWithin(transaction, await writer.lock(transaction, sessionId), {
             userId,
-            command: {type: 'redeal', candidateIds, entrants},
+            command: {type: 'redeal', candidateIds, entrants, favoritesFirst: setup.favoritesFirst},
         });
     });
     return takeSnapshot(context, edited, userId, deck.restaurants);
