@@ -1,20 +1,11 @@
-import createApp from '../../../src/services/createApp';
+import MemoryPhone from '../../../dev/MemoryPhone';
 import {sessionId} from './samples';
 import {eventually} from './time';
 
-/** The app's services on a memory device. */
-export default class HeadlessPhone {
-    constructor(device) {
-        this.device = device;
-        this.app = createApp(device);
-    }
-
+/** A phone in the sample session. */
+export default class HeadlessPhone extends MemoryPhone {
     get account() {
         return this.app.account.state.getState();
-    }
-
-    get scope() {
-        return this.account.scope;
     }
 
     get socketStatus() {
@@ -22,7 +13,7 @@ export default class HeadlessPhone {
     }
 
     get view() {
-        return this.scope.sessions.get(sessionId).state.getState().view;
+        return this.viewOf(sessionId);
     }
 
     get cardIds() {
@@ -33,24 +24,8 @@ export default class HeadlessPhone {
         return this.scope.sessions.actionsIn(sessionId);
     }
 
-    get outbox() {
-        return this.scope.outbox.entries.getState();
-    }
-
-    get unanswered() {
-        return this.outbox.filter(({answer}) => !answer).map(({operation}) => operation);
-    }
-
-    get groups() {
-        return this.scope.queries.client.getQueryData(['listGroups', {}])?.groups;
-    }
-
     get toastTitles() {
         return this.app.toasts.shown.getState().map(({title}) => title);
-    }
-
-    set(switches) {
-        this.device.switches.setState(switches);
     }
 
     /** Resolves once the app has made the requests that it makes by itself. */
@@ -65,16 +40,5 @@ export default class HeadlessPhone {
             expect(this.view).not.toBeNull();
         });
         this.device.http = http;
-    }
-
-    /** Kills the app without warning, and launches it again. `meanwhile` gets the device before the launch. */
-    async restart(switches = {}, meanwhile?) {
-        const killed = this.app;
-        this.device = this.device.restart();
-        await killed.account.close();
-        this.set(switches);
-        meanwhile?.(this.device);
-        this.app = createApp(this.device);
-        await this.app.account.restore();
     }
 }
