@@ -11,6 +11,7 @@ test.each([
     ['a byte-order mark and Windows line ends', '\ufeff"name","lat","lng"\r\n"Wren","42.35","-71.13"\r\n'],
     ['a sep= line', 'sep=|\nname|lat|lon\nWren|42.35|-71.13\n'],
     ['a title and empty rows', '[Draft] Lunch, by name;;\n;;\nRestaurant Name;Y;X\n\n;;\nWren;42.35;-71.13\n;;\n'],
+    ['its names under "Restaurant"', 'Restaurant,Lat,Long\nWren,42.35,-71.13\n'],
     ['spare separators', ',name,lat,lon,,\n,Wren,42.35,-71.13\n'],
     ['a repeated header', 'name,lat,lon\nWren,42.35,-71.13\nname,lat,lon\n'],
     ['degrees beside meters', 'X,Y,name,Latitude (°),Longitude (°)\n324557,4690833,Wren,42.35° N,71.13° W\n'],
@@ -84,4 +85,9 @@ test("two lists' own row numbers never collide", async () => {
         fileOf('id,name,lat,lon\nr1,Brine,43,-71\n'),
     );
     expect(places[0].id).not.toBe(places[1].id);
+});
+
+test("a map's id is read with its type, also as pandas writes it", async () => {
+    const {places} = await readTable('element_type,osmid,name,lat,lon', 'way,12.0,Wren,42,-71');
+    expect(places).toMatchObject([{id: 'way/12'}]);
 });

@@ -26,7 +26,7 @@ const roundDegrees = (degrees: number): number => Math.round(degrees * 1e7) / 1e
 
 function inventId({name, point}: Essentials): string {
     const identity = [nameKey(name), point.lat.toFixed(5), point.lon.toFixed(5)].join();
-    return `place/${createHash('sha256').update(identity).digest('hex').slice(0, 16)}`;
+    return `place/${createHash('sha256').update(identity).digest().toString('hex', 0, 8)}`;
 }
 
 function readPriceLevel(text = ''): number | null {

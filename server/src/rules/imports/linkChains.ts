@@ -51,19 +51,20 @@ function linkBySite(places: Place[]): Map<string, string> {
     return links;
 }
 
+function withChainKey(place: FoundPlace, chainKey = place.chainKey): FoundPlace {
+    return chainKey === place.chainKey ? place : {...place, chainKey};
+}
+
 /**
  * Gives all branches of a chain one `chainKey`, though only some carry its brand tag and their names vary.
  * `neighbors` are other places, already stored.
  */
 export default function linkChains(places: FoundPlace[], neighbors: Place[]): FoundPlace[] {
     const chains = learnChains(places, neighbors);
-    const linked = places.map(place => ({
-        ...place,
-        chainKey:
-            possibleChainKeys(place.name)
-                .map(key => chains.get(key))
-                .find(Boolean) ?? place.chainKey,
-    }));
+    const linked = places.map(place => {
+        const known = possibleChainKeys(place.name).map(key => chains.get(key));
+        return withChainKey(place, known.find(Boolean));
+    });
     const siteLinks = linkBySite(linked);
-    return linked.map(place => ({...place, chainKey: siteLinks.get(place.chainKey) ?? place.chainKey}));
+    return linked.map(place => withChainKey(place, siteLinks.get(place.chainKey)));
 }

@@ -63,7 +63,11 @@ export default function planImport(
         if (row) {
             const place = {...(replace ? merged : keepWhatIsKnown(merged, group, row)), id: row.id};
             const isSame = !row.retired && PLACE_FIELDS.every(field => isDeepStrictEqual(place[field], row[field]));
-            plan[isSame ? 'unchanged' : 'updated'].push(place);
+            if (isSame) {
+                plan.unchanged.push(row);
+            } else {
+                plan.updated.push(place);
+            }
         } else {
             plan.added.push(merged);
         }

@@ -22,11 +22,14 @@ export default function recordsFromRows(rows: (Row | UnreadableRecord)[]): FileR
             return row;
         }
         const {label, columns} = row;
+        if (!isMap) {
+            columns.name ||= columns.title;
+        }
         return {
             label,
             id: osmIdOf(columns, isMap),
             point: row.point ?? pointOf(columns),
-            tags: isMap ? columns : {...columns, name: columns.name || columns.title},
+            tags: columns,
             listing: {
                 category: isMap ? undefined : (columns.category ?? '').replace(/^(node|way|relation)$/, ''),
                 price: columns.price,
