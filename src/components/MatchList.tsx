@@ -18,7 +18,7 @@ interface Props {
 
 const FIRST_NEAR_MATCHES = 8;
 // Under this width, at the normal text size, a button beside a name leaves it no room.
-const CRAMPED_WIDTH = 300;
+const CRAMPED_WIDTH = 330;
 
 /** A session's decision, matches and near-matches, with each place listed once. It goes inside a scroll view. */
 export default function MatchList({outcome, whenEmpty, onOpen, onChoose, renderUnderMatch}: Props): ReactElement {

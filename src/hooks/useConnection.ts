@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
 import {useIsInFront} from './useNavigation';
+import {useObservedInFront} from './useObservedInFront';
 import {useAccountScope} from './useScreenContext';
 
 export function useIsOffline(): boolean {
@@ -9,7 +10,10 @@ export function useIsOffline(): boolean {
 
 /** How many swipes, undos and messages the server has yet to answer. */
 export function useWaitingCount(): number {
-    return useStore(useAccountScope().outbox.entries, entries => entries.filter(entry => !entry.answer).length);
+    return useObservedInFront(
+        useAccountScope().outbox.entries,
+        entries => entries.filter(entry => !entry.answer).length,
+    );
 }
 
 /** The server's time in epoch milliseconds, renewed while the screen is in front. A phone's own clock may be wrong. */

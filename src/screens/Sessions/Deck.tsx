@@ -36,7 +36,7 @@ export default function SessionsDeck({view, onShowMatches}: Props): ReactElement
                 </View>
                 {wasDealt && <Progress view={view} />}
             </ScrollView>
-            {wasDealt && <Controls place={cards[0]} canUndo={undoableClientId !== null} actions={actions} />}
+            {wasDealt && <Controls hasCards={cards.length > 0} canUndo={undoableClientId !== null} actions={actions} />}
         </>
     );
 }

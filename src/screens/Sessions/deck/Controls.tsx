@@ -8,17 +8,22 @@ import {useMenu} from '../../../hooks/useMenu';
 import {spacing} from '../../../styles/theme';
 
 interface Props {
-    /** The top card, while there is one. */
-    place: Restaurant | undefined;
+    hasCards: boolean;
     canUndo: boolean;
     actions: DeckActions;
 }
 
 const LARGE_BUTTON = 64;
 
-export default memo(function Controls({place, canUndo, actions}: Props): ReactElement {
+export default memo(function Controls({hasCards, canUndo, actions}: Props): ReactElement {
     const styles = useStyles();
     const showMenu = useMenu();
+    const onTopCard = (act: (top: Restaurant) => void) => (): void => {
+        const top = actions.topCard();
+        if (top) {
+            act(top);
+        }
+    };
     const showOverflow = (top: Restaurant): void =>
         showMenu(top.name, [
             {label: 'Show details', onPress: () => actions.open(top)},
@@ -32,8 +37,8 @@ export default memo(function Controls({place, canUndo, actions}: Props): ReactEl
                 label="Pass"
                 color="text"
                 size={28}
-                disabled={!place}
-                onPress={() => place && actions.swipe(place, 'pass')}
+                disabled={!hasCards}
+                onPress={onTopCard(top => actions.swipe(top, 'pass'))}
                 style={[styles.large, styles.pass]}
             />
             <IconButton
@@ -41,15 +46,15 @@ export default memo(function Controls({place, canUndo, actions}: Props): ReactEl
                 label="Like"
                 color="onFill"
                 size={26}
-                disabled={!place}
-                onPress={() => place && actions.swipe(place, 'like')}
+                disabled={!hasCards}
+                onPress={onTopCard(top => actions.swipe(top, 'like'))}
                 style={[styles.large, styles.like]}
             />
             <IconButton
                 icon="ellipsis-h"
                 label="More"
-                disabled={!place}
-                onPress={() => place && showOverflow(place)}
+                disabled={!hasCards}
+                onPress={onTopCard(showOverflow)}
                 style={styles.small}
             />
         </View>
