@@ -1,3 +1,6 @@
+// The server pins its time zone to UTC, which has no effect from inside Jest's sandbox.
+process.env.TZ = 'UTC';
+
 module.exports = {
     testTimeout: 30_000,
     projects: [

@@ -1,4 +1,4 @@
-import {Column, Entity, ForeignKey, PrimaryColumn} from 'typeorm';
+import {Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
 import Session from './Session';
 
 @Entity('matches')
@@ -7,6 +7,7 @@ export default class Match {
     @ForeignKey(() => Session, {onDelete: 'CASCADE'})
     sessionId!: string;
 
+    @Index()
     @PrimaryColumn('text')
     restaurantId!: string;
 

@@ -16,6 +16,7 @@ import User from './User';
 @Entity('sessions')
 @Index('one_active_session_per_group', ['groupId'], {unique: true, where: `status = 'active'`})
 @Index(['groupId', 'startedAt'])
+@Index(['groupId', 'decidedAt'], {where: '"decidedAt" IS NOT NULL'})
 @Index(['id'], {where: '"erasesAtEnd"'})
 @Check(isOneOf('status', sessionStatusSchema.options))
 @Check(hasLength('note', 1, limits.noteLength))

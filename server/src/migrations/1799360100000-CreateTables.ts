@@ -179,6 +179,9 @@ export default class CreateTables1799360100000 implements MigrationInterface {
         )`);
         await runner.query(`CREATE INDEX "IDX_d7acf9f2d133ea4c568b064d74" ON "sessions"  ("authorId")`);
         await runner.query(`CREATE INDEX "IDX_6a0c4f5b8f1ef9c3bd9acb9e14" ON "sessions"  ("id") WHERE "erasesAtEnd"`);
+        await runner.query(
+            `CREATE INDEX "IDX_5ad0ae72b6c4c80dc5b8e26f89" ON "sessions"  ("groupId", "decidedAt") WHERE "decidedAt" IS NOT NULL`,
+        );
         await runner.query(`CREATE INDEX "IDX_91cae6fe98c4a153df4fb5a3df" ON "sessions"  ("groupId", "startedAt")`);
         await runner.query(
             `CREATE UNIQUE INDEX "one_active_session_per_group" ON "sessions"  ("groupId") WHERE status = 'active'`,
@@ -189,6 +192,7 @@ export default class CreateTables1799360100000 implements MigrationInterface {
             "matchedAt" TIMESTAMP WITH TIME ZONE NOT NULL,
             CONSTRAINT "PK_0d29dd14db80e2f6a1af713ecdb" PRIMARY KEY ("sessionId", "restaurantId")
         )`);
+        await runner.query(`CREATE INDEX "IDX_1aa399cc83144ecdf154f998e7" ON "matches"  ("restaurantId")`);
         await runner.query(`CREATE TABLE "memberships" (
             "groupId" uuid NOT NULL,
             "userId" uuid NOT NULL,
