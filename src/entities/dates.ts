@@ -17,5 +17,5 @@ export function formatTime(instant: string, zone?: string): string {
 }
 
 export function isSameDay(first: string, second: string): boolean {
-    return read(first).hasSame(read(second), 'day');
+    return new Date(first).toDateString() === new Date(second).toDateString();
 }

@@ -87,7 +87,7 @@ test('a message that comes after the end fails, and the chat is read-only', asyn
     await ada.api('endSession', {sessionId});
     await ada.setAirplaneMode(false);
     await expectText(ada, 'Not sent');
-    await expect(ada.screen.getByText('its chat is read-only')).toBeVisible();
+    await expect(ada.screen.getByText('chat is read-only')).toBeVisible();
     await expect(composer(ada)).toBeHidden();
     await ada.expectAccessible();
 

@@ -71,6 +71,23 @@ test('offline, Setup says that it needs a connection, and keeps its choices', as
     expect((await start(ada, server)).session.radiusKm).toBe(4);
 });
 
+test('a failed Start offers Retry, until the host changes something', async ({openPhone}) => {
+    const ada = await openPhone();
+    await setUpInNewGroup(ada);
+    await enterAllstonZip(ada);
+    await ada.page.route('**/sessions', route => route.fulfill({status: 502}));
+    await ada.tap('Start');
+    await expect(ada.button('Retry')).toBeVisible();
+    await ada.tap('Narrow radius to 2.5 mi');
+    await expect(ada.button('Retry')).toBeHidden();
+
+    await ada.tap('Start');
+    await expect(ada.button('Retry')).toBeVisible();
+    await ada.page.unrouteAll();
+    await ada.tap('Retry');
+    await expect(topCard(ada)).toBeVisible();
+});
+
 test('a note that is too long stops Start, and Cancel asks before discarding it', async ({openPhone}) => {
     const ada = await openPhone();
     await setUpInNewGroup(ada);

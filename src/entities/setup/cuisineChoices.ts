@@ -18,6 +18,6 @@ export function commonOrChosen(choices: readonly CuisineChoice[], chosen: readon
 }
 
 export function searchCuisines(choices: readonly CuisineChoice[], text: string): CuisineChoice[] {
-    const index = new Fuse(choices, {keys: ['label', 'value'], threshold: 0.3, ignoreDiacritics: true});
+    const index = new Fuse(choices, {keys: ['label', 'value'], threshold: 0.25, ignoreDiacritics: true});
     return index.search(text).map(({item}) => item);
 }

@@ -50,7 +50,7 @@ export default function SessionsChat({view}: Props): ReactElement {
                     />
                 ) : (
                     <Text variant="caption" color="muted" centered>
-                        This session has ended, so its chat is read-only.
+                        The chat is read-only now.
                     </Text>
                 )}
             </Footer>

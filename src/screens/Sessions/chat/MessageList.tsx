@@ -18,6 +18,8 @@ interface Props {
     ref: Ref<LegendListRef>;
 }
 
+const USUAL_ROW_HEIGHT = 64;
+
 // FlatList can start at its end only when inverted, and a screen reader then reads it backward.
 function MessageList({sessionId, lines, people, hasOlderMessages, ref}: Props): ReactElement {
     const older = useOlderMessages(sessionId);
@@ -40,6 +42,7 @@ function MessageList({sessionId, lines, people, hasOlderMessages, ref}: Props): 
             )}
             ListHeaderComponent={hasOlderMessages ? <NextPage title="Earlier messages" {...older} /> : null}
             onStartReached={hasOlderMessages && !older.error ? older.load : null}
+            estimatedItemSize={USUAL_ROW_HEIGHT}
             recycleItems={false}
             alignItemsAtEnd
             initialScrollAtEnd

@@ -62,7 +62,7 @@ const useStyles = makeStyles(({colors}) => ({
         borderWidth: 1,
         borderRadius: radii.card,
         borderColor: colors.divider,
-        backgroundColor: colors.surface,
+        backgroundColor: colors.sunken,
     },
     on: {borderColor: colors.primary, backgroundColor: colors.primary},
     label: {flexShrink: 1},

@@ -28,7 +28,7 @@ export default function CuisineFilter({inRange = []}: Props): ReactElement {
     }
     return (
         <FilterGroup
-            title={FILTER_TITLES.cuisines}
+            title={isShowingAll ? undefined : FILTER_TITLES.cuisines}
             hint={value.length > 0 ? 'Places that list no cuisine stay in, at the end of the deck.' : undefined}>
             {isShowingAll && (
                 <TextField

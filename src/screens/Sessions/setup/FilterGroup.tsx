@@ -5,7 +5,7 @@ import Text from '../../../components/Text';
 import {spacing} from '../../../styles/theme';
 
 interface Props {
-    title: string;
+    title?: string;
     hint?: string;
     children?: ReactNode;
 }
@@ -13,9 +13,11 @@ interface Props {
 export default function FilterGroup({title, hint, children}: Props): ReactElement {
     return (
         <Inset style={styles.group}>
-            <Text role="heading" variant="label">
-                {title}
-            </Text>
+            {!!title && (
+                <Text role="heading" variant="label">
+                    {title}
+                </Text>
+            )}
             {children}
             {!!hint && (
                 <Text variant="caption" color="muted">

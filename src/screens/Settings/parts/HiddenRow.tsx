@@ -15,10 +15,11 @@ export default function HiddenRow({place}: Props): ReactElement {
         onSuccess: () =>
             toasts.show({tone: 'info', topic: 'restored', title: `${place.name} can show up in your next session`}),
     });
+    const street = place.address?.split(',')[0];
     return (
         <PlaceRow
             place={place}
-            remark={place.address}
+            remark={street}
             actions={
                 <Button
                     compact
