@@ -4,6 +4,7 @@ import {describeLocalProvider} from '../../../dev/server/openIdProvider';
 import {grantTestLogin} from '../../../dev/server/testLogins';
 import withDevRoutes from '../../../dev/server/withDevRoutes';
 import {createThrowawayDatabase} from '../../../dev/throwawayDatabase';
+import {issueResetCode} from '../../../server/src/services/accounts/resetCodes';
 import {grantSignIn} from '../../../server/src/services/accounts/signIns';
 import loadBundledData from '../../../server/src/services/loadBundledData';
 import {testEnvironment} from '../../support/testEnvironment';
@@ -30,6 +31,7 @@ export async function startBrowserServer(templateUrl, pagesFolder) {
 
     return {
         ...server,
+        issueResetCode: account => issueResetCode(server.context, account.id),
         grantFor: account => grantSignIn(server.context, account.id),
         /** Lets an account with no phone `like`, `pass` and `say` in a session. */
         enter: (account, sessionId) => enter(server, account, sessionId),
