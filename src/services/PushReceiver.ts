@@ -31,7 +31,7 @@ export default class PushReceiver {
     }
 
     receive(frame: ServerFrame): void {
-        if (frame.type === 'ready' && !this.isRegistered) {
+        if ((frame.type === 'ready' || frame.type === 'heartbeat') && !this.isRegistered) {
             this.isRegistered = true;
             this.api('registerDevice', {token: this.token, ...this.device.info}).catch(
                 () => (this.isRegistered = false),

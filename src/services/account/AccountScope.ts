@@ -23,6 +23,7 @@ export default class AccountScope {
     readonly sessions: Sessions;
     private readonly push: PushReceiver;
     private stopWatchingAppState?: Unsubscribe;
+    private hasProfileReadFailed = false;
 
     constructor(
         private readonly device: Device,
@@ -82,9 +83,10 @@ export default class AccountScope {
         for (const service of [this.sessions, this.outbox, this.queries, this.push]) {
             service.receive(frame);
         }
-        if (frame.type === 'ready' || frame.type === 'resync' || frame.type === 'account.changed') {
-            // After a failure, the stored profile stands until the next reconnect.
-            this.change('getMe', {}).catch(() => undefined);
+        const isRetry = frame.type === 'heartbeat' && this.hasProfileReadFailed;
+        if (isRetry || frame.type === 'ready' || frame.type === 'resync' || frame.type === 'account.changed') {
+            this.hasProfileReadFailed = false;
+            this.change('getMe', {}).catch(() => (this.hasProfileReadFailed = true));
         }
     }
 

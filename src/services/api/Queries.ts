@@ -14,6 +14,7 @@ import {
 import {QueryObserver, type Query} from '@tanstack/react-query';
 import type {Unsubscribe} from '../../definitions/Observed';
 import type AccountStorage from '../account/AccountStorage';
+import {mayPass} from './ApiError';
 import {persistQueries} from './persistQueries';
 import {createQueryClient} from './queryClient';
 import type {Api} from './request';
@@ -79,6 +80,10 @@ export default class Queries {
         if (frame.type === 'ready' || frame.type === 'resync') {
             void this.refresh(() => true);
         }
+        // A request can fail while the socket stays up, and then no reconnect repeats it.
+        if (frame.type === 'heartbeat') {
+            void this.refresh(({state}) => state.status === 'error' && mayPass(state.error));
+        }
         if (frame.type === 'group.removed') {
             this.changeGroups(groups => groups.filter(group => group.id !== frame.groupId));
         }
@@ -124,9 +129,10 @@ export default class Queries {
         for (const query of this.client.getQueryCache().getAll()) {
             const groupId = groupIdOf(query);
             if (groupId && query.state.data && !groups.some(({id}) => id === groupId)) {
+                // This comes first, because canceling a fetch puts back the data from before it.
+                void this.refresh(other => other === query);
                 // Removing the query would leave its data on a screen that is showing it.
                 query.setState({data: undefined, status: 'pending'});
-                void this.refresh(other => other === query);
             }
         }
     }

@@ -117,6 +117,9 @@ export default class Socket {
         this.expectFrameWithin(LONGEST_SILENCE_MS);
         if (frame.type === 'ready' || frame.type === 'heartbeat') {
             this.clockOffsetMs.setState(frame.serverTime - Date.now());
+        }
+        // Other frames can come first, and an operation sent then would overtake those that `ready` sends again.
+        if (frame.type === 'ready') {
             this.status.setState('live');
         }
         // A greeting proves little: a server in trouble may greet every socket, and then close it.
