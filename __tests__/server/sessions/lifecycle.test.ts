@@ -66,6 +66,14 @@ describe('starting', () => {
         expect(edited.candidates).toHaveLength(5);
         await expect(ada.steer('editSession', SETUP)).rejects.toMatchObject({code: 'conflict'});
     });
+
+    test('an edit that turns off favorites first keeps passes private from then on', async () => {
+        const {members} = await openSession(server, 1, {priceLevels: [4], favoritesFirst: true});
+        const [ada] = members;
+        const {session, candidates} = (await ada.steer('editSession', {...SETUP, favoritesFirst: false})).snapshot;
+        await ada.pass(candidates[0].id);
+        expect((await enter(server, ada, session.id)).socket.state.totals).toEqual([]);
+    });
 });
 
 describe('ending', () => {
