@@ -2,21 +2,13 @@ import {closeCodes} from '@noshnod/contract';
 import {issueResetCode} from '../../../server/src/services/accounts/resetCodes';
 import {befriend, expectRefusal, givePhoto, idsOf, newsDuring, signInAgain, signUpAll} from '../../support/people';
 import {insertRestaurants} from '../../support/restaurants';
+import {tablesHolding} from '../../support/tables';
 import {formGroup, serverForFile} from '../../support/testServer';
 import {openSession} from '../../support/testSession';
 
 const server = serverForFile();
 
 beforeAll(() => insertRestaurants(server.db, 3));
-
-async function tablesHolding(text) {
-    const tables = [];
-    for (const {tableName} of server.db.entityMetadatas) {
-        const rows = await server.db.query(`SELECT FROM "${tableName}" AS row WHERE strpos(row::text, $1) > 0`, [text]);
-        tables.push(...(rows.length > 0 ? [tableName] : []));
-    }
-    return tables.sort();
-}
 
 describe('deleting an account that has used everything', () => {
     const setup = {areaKind: 'location', centerLat: 42.3541234, note: 'A private note'};
@@ -54,9 +46,9 @@ describe('deleting an account that has used everything', () => {
 
     test('leaves nothing personal in any table', async () => {
         for (const text of ['A private', ada.email, String(setup.centerLat)]) {
-            expect(await tablesHolding(text)).toEqual([]);
+            expect(await tablesHolding(server.db, text)).toEqual([]);
         }
-        expect(await tablesHolding(ada.id)).toEqual([
+        expect(await tablesHolding(server.db, ada.id)).toEqual([
             'blocks',
             'participants',
             'sessions',
@@ -108,7 +100,7 @@ test('nothing that races with a deletion outlasts it', async () => {
         givePhoto(ada),
     ]);
     expect(results.filter(({reason}) => reason?.status >= 500)).toEqual([]);
-    expect(await tablesHolding(ada.id)).toEqual(['sign_ins', 'users']);
-    expect(await tablesHolding('Back again')).toEqual([]);
+    expect(await tablesHolding(server.db, ada.id)).toEqual(['sign_ins', 'users']);
+    expect(await tablesHolding(server.db, 'Back again')).toEqual([]);
     expect(idsOf((await ben.call('listGroups')).groups)).toEqual([joining.id]);
 });

@@ -98,7 +98,9 @@ export default class Subscriptions {
     }
 
     private turnAway({client, sessionId}: Subscription): void {
-        this.unsubscribe(client, sessionId);
-        client.line.send({type: 'unsubscribed', sessionId, error: notInSession().problem});
+        if (client.subscriptions.has(sessionId)) {
+            this.unsubscribe(client, sessionId);
+            client.line.send({type: 'unsubscribed', sessionId, error: notInSession().problem});
+        }
     }
 }
