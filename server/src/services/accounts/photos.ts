@@ -1,5 +1,6 @@
 import type {User as UserReply} from '@noshnod/contract';
 import Photo from '../../entities/Photo';
+import User from '../../entities/User';
 import {toAvatarJpeg} from '../../utils/toAvatarJpeg';
 import {transact} from '../../utils/transact';
 import type {Context} from '../Context';
@@ -9,13 +10,17 @@ import {lockActingUser} from './standing';
 
 export const PHOTOS_PATH = '/photos';
 
+export function photoUrlOf(photo: Pick<Photo, 'id'> | null): string | null {
+    return photo && `${PHOTOS_PATH}/${photo.id}`;
+}
+
 function replacePhoto(context: Context, userId: string, jpeg: Buffer | null): Promise<UserReply> {
     return transact(context.db, async transaction => {
         const {manager} = transaction;
         const user = await lockActingUser(manager, userId);
         await manager.delete(Photo, {userId});
         const photo = jpeg && (await manager.save(Photo, {userId, jpeg}));
-        return saveProfile(context, transaction, user, {photoUrl: photo && `${PHOTOS_PATH}/${photo.id}`});
+        return saveProfile(context, transaction, user, {photoUrl: photoUrlOf(photo)});
     });
 }
 
@@ -28,5 +33,9 @@ export function removePhoto(context: Context, userId: string): Promise<UserReply
 }
 
 export function findPhoto({db}: Context, id: string): Promise<Photo | null> {
-    return db.manager.findOneBy(Photo, {id});
+    return db
+        .createQueryBuilder(Photo, 'photo')
+        .innerJoin(User, 'owner', 'owner.id = photo.userId AND owner.suspendedAt IS NULL')
+        .where({id})
+        .getOne();
 }

@@ -87,12 +87,12 @@ export function answerFriendRequest(
 ): Promise<void> {
     return transact(context.db, async transaction => {
         const {manager} = transaction;
-        await lockPair(manager, userId, requesterId);
+        const {other} = await lockPair(manager, userId, requesterId);
         const request = await manager.findOneBy(Friendship, {requesterId, addresseeId: userId});
         if (request?.status === status) {
             return;
         }
-        if (request?.status !== 'pending') {
+        if (request?.status !== 'pending' || other.suspendedAt) {
             throw new Refusal('not_found', 'This request is no longer waiting. Send one yourself if you like.');
         }
         if (status === 'accepted') {

@@ -1,6 +1,7 @@
+import FaultyProxy from '../../../dev/proxy/FaultyProxy';
 import {administer, databaseName} from '../../../server/src/utils/localDatabase';
 import {outcomesOf} from '../../support/people';
-import {formGroup, serverForFile} from '../../support/testServer';
+import {formGroup, serverForFile, startTestServer} from '../../support/testServer';
 
 const server = serverForFile({environment: {LOG_LEVEL: 'silent'}});
 
@@ -28,6 +29,23 @@ test('while the database is down, /health and every route answer 503, and nobody
     expect(await tryEverything()).toEqual(Array(4).fill('unavailable'));
     await allowConnections(true);
     expect(await tryEverything()).toEqual(Array(4).fill('ok'));
+});
+
+test('/health answers 503 while the database hangs, and 200 once it answers again', async () => {
+    const proxy = await FaultyProxy.start(() => server.database.url);
+    const behindProxy = await startTestServer({
+        beside: server,
+        environment: {DATABASE_URL: proxy.url, LOG_LEVEL: 'silent'},
+    });
+    try {
+        const stalled = proxy.stallAt('request', bytes => bytes.includes('SELECT 1'));
+        expect(await outcomesOf([behindProxy.call('getHealth')])).toEqual(['unavailable']);
+        (await stalled).resume();
+        expect(await behindProxy.call('getHealth')).toEqual({status: 'ok'});
+    } finally {
+        await behindProxy.stop();
+        proxy.close();
+    }
 });
 
 test('a connection that is cut inside a transaction gives a 503, and changes nothing', async () => {
