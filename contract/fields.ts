@@ -40,6 +40,6 @@ export function queryNumber(schema: z.ZodType<number, number>): z.ZodType<number
 }
 
 /** A list in a query string, written as a repeated key. */
-export function queryList<Item>(item: z.ZodType<Item>, maxLength: number): z.ZodType<Item[]> {
+export function queryList<Item>(item: z.ZodType<Item>, maxLength: number): z.ZodDefault<z.ZodType<Item[]>> {
     return z.preprocess(value => [value].flat(), z.array(item).max(maxLength)).default([]);
 }

@@ -1,46 +1,23 @@
-import {randomUUID} from 'node:crypto';
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import {exportJWK, generateKeyPair, SignJWT, UnsecuredJWT} from 'jose';
+import {generateKeyPair, UnsecuredJWT} from 'jose';
+import {signWith, startKeyPublisher} from '../../../dev/keyPublisher';
 import {expectRefusal, outcomesOf} from '../../support/people';
 import {startTestServer} from '../../support/testServer';
 
-// The browser tests run the whole code flow. These providers only publish a key, so that tests can sign bad tokens.
-let keys, providers, origin, server;
-let failingPath = null;
+// The browser tests run the whole code flow.
+let providers, server;
 
 beforeAll(async () => {
-    keys = await generateKeyPair('ES256');
-    const jwks = {keys: [await exportJWK(keys.publicKey)]};
-    providers = createServer(({url}, response) => {
-        response.statusCode = failingPath && url.endsWith(failingPath) ? 502 : 200;
-        response.end(JSON.stringify(url === '/jwks' ? jwks : {jwks_uri: `${origin}/jwks`}));
-    }).listen(0, '127.0.0.1');
-    await once(providers, 'listening');
-    origin = `http://127.0.0.1:${providers.address().port}`;
-    const settings = ['one', 'two', 'flaky'].map(id => ({
-        id,
-        name: id,
-        issuer: `${origin}/${id}`,
-        clientId: 'noshnod',
-    }));
-    server = await startTestServer({environment: {OPENID_PROVIDERS: JSON.stringify(settings)}});
+    providers = await startKeyPublisher(['one', 'two', 'flaky']);
+    server = await startTestServer({environment: providers.environment});
 });
 
 afterAll(async () => {
     await server.stop();
-    providers.close().closeAllConnections();
+    providers.stop();
 });
 
 const now = () => Math.floor(server.clock.now().getTime() / 1000);
-const signWith = (alg, key) => claims => new SignJWT(claims).setProtectedHeader({alg}).sign(key);
-
-async function signInRequest(overrides = {}, {provider = 'one', sign = signWith('ES256', keys.privateKey)} = {}) {
-    const nonce = randomUUID();
-    const claims = {iss: `${origin}/${provider}`, aud: 'noshnod', sub: 'ada', iat: now(), exp: now() + 3600, nonce};
-    return {provider, nonce, idToken: await sign({...claims, ...overrides})};
-}
-
+const signInRequest = (...options) => providers.signInRequest(server.clock, ...options);
 const signIn = async (...options) => server.call('socialLogin', await signInRequest(...options));
 
 test('the app is offered the providers that are configured', async () => {
@@ -69,7 +46,7 @@ test('an email that the provider has not verified is not kept', async () => {
 });
 
 test.each([
-    ['another issuer', () => ({iss: `${origin}/two`})],
+    ['another issuer', () => ({iss: `${providers.origin}/two`})],
     ['another audience', () => ({aud: 'other-app'})],
     ['an expiry in the past', () => ({exp: now() - 120})],
     ['no expiry', () => ({exp: undefined})],
@@ -102,10 +79,11 @@ test('an ID token works once, however soon or late it is replayed', async () => 
 });
 
 test('a provider that is down is reported as such, and works again once it is back', async () => {
-    for (failingPath of ['/openid-configuration', '/jwks']) {
+    for (const path of ['/openid-configuration', '/jwks']) {
+        providers.failingPath = path;
         await expectRefusal(signIn({}, {provider: 'flaky'}), 'unavailable');
     }
-    failingPath = null;
+    providers.failingPath = null;
     expect((await signIn({}, {provider: 'flaky'})).user.hasPassword).toBe(false);
 });
 
