@@ -21,7 +21,7 @@ export default function EmptyState({icon, title, message, children}: Props): Rea
     return (
         <View style={styles.box}>
             {typeof icon === 'string' ? <Emblem icon={icon} size={60} fill="background" /> : icon}
-            <Text variant="heading" centered>
+            <Text variant="heading" centered style={styles.title}>
                 {title}
             </Text>
             {!!message && (
@@ -43,5 +43,6 @@ const useStyles = makeStyles(({colors}) => ({
         borderRadius: radii.card,
         backgroundColor: colors.sunken,
     },
+    title: {alignSelf: 'center', width: '100%', maxWidth: 280},
     actions: {marginTop: spacing.sm, gap: spacing.sm},
 }));
