@@ -4,6 +4,7 @@ import {RateLimiterMemory} from 'rate-limiter-flexible';
 import {WebSocketServer} from 'ws';
 import type {Context} from '../services/Context';
 import type Peers from '../utils/peers/Peers';
+import {admitUpgrades} from './admitUpgrades';
 import {resync, sendHeartbeats} from './catchUp';
 import Connection, {type Hub} from './Connection';
 import Subscriptions from './Subscriptions';
@@ -28,7 +29,7 @@ export function serveSockets(
 
     // ws takes `closeTimeout`, although its types do not list it.
     const options = {
-        server: http,
+        noServer: true,
         path: SOCKET_PATH,
         maxPayload: limits.frameBytes,
         clientTracking: false,
@@ -40,8 +41,9 @@ export function serveSockets(
         socket.on('close', () => connections.delete(connection));
     });
 
-    // ws passes on the HTTP server's errors, such as running out of file descriptors. Unheard, one ends the process.
-    server.on('error', error => log.error({err: error}, 'accepting a connection failed'));
+    admitUpgrades(http, server, context);
+    // Such as running out of file descriptors. Unheard, it would end the process.
+    http.on('error', error => log.error({err: error}, 'accepting a connection failed'));
 
     peers.on('missed', () => tasks.run('catching up', () => resync(hub)));
     peers.on('news', news => {
