@@ -22,8 +22,14 @@ export default function PhoneView({phone}: Props): ReactElement {
         }
     }, [colors]);
 
+    // Selecting these with :has() would have Chromium restyle the whole page at every swipe.
+    useLayoutEffect(() => {
+        document.body.classList.toggle('large-text', largeText);
+        document.body.classList.toggle('on-launcher', !isInFront);
+    }, [largeText, isInFront]);
+
     return (
-        <div className="phone" data-large-text={largeText}>
+        <div className="phone">
             <StatusBar airplaneMode={airplaneMode} />
             <div className="app" inert={!isInFront}>
                 <NavigatorView navigator={phone.navigator} />

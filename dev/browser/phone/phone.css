@@ -33,7 +33,7 @@ body {
 }
 
 /* react-native-web marks each outermost Text with dir="auto". Icons keep their size, as they do on a phone. */
-body:has([data-large-text='true']) :is([dir='auto'], select):not([style*='FontAwesome']) {
+body.large-text :is([dir='auto'], select):not([style*='FontAwesome']) {
     zoom: 1.35;
 }
 
@@ -68,13 +68,13 @@ textarea {
     background: currentColor;
 }
 
-.phone:has(.launcher) {
+body.on-launcher .phone {
     background: linear-gradient(160deg, #3f4c5f, #1b212b);
     color: white;
 }
 
 /* The app's dialogs are drawn outside the root, and leave the screen with it. */
-body:has(.launcher) > :not(#root) {
+body.on-launcher > :not(#root) {
     display: none;
 }
 
