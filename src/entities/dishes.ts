@@ -62,7 +62,7 @@ function dishesOfCuisine(cuisine: string): Dish[] {
 
 /** An arbitrary choice that is the same for a place on every phone and screen. */
 export function pickFor<Option>(placeId: string, options: readonly Option[]): Option {
-    const hash = Array.from(placeId).reduce((sum, character) => (sum * 131 + character.charCodeAt(0)) % 65521, 0);
+    const hash = Array.from(placeId).reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65521, 0);
     return options[hash % options.length] as Option;
 }
 

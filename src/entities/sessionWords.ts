@@ -37,3 +37,8 @@ export function explainEmptyDeck(view: SessionView): string {
         .filter(Boolean)
         .join(' ');
 }
+
+/** Who picks the place, for the middle of a sentence. */
+export function chooserName(view: SessionView): string {
+    return view.session.hostId === view.userId ? 'you' : namesOf(view, [view.session.hostId]);
+}

@@ -1,5 +1,5 @@
 import {useDeferredValue, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {stackedCards} from '../../../entities/cardStack';
 import type {SessionView} from '../../../entities/SessionView';
 import {useCardAccessibility} from '../../../hooks/useCardAccessibility';
@@ -17,8 +17,10 @@ export default function CardStack({view, actions}: Props): ReactElement {
     const accessibility = useCardAccessibility(cards[0], session.openAt, actions);
     // Drawing the new card beneath is the slow part of a swipe, so it waits until the new top card takes input.
     const drawn = useDeferredValue(cards).slice(0, 2);
+    // A wider window, as on a phone that unfolds, would show the swiped cards. The key lays them out again.
+    const {width} = useWindowDimensions();
     return (
-        <View {...accessibility} style={[styles.stack, cards.length === 0 && styles.spent]}>
+        <View key={width} {...accessibility} style={[styles.stack, cards.length === 0 && styles.spent]}>
             {stackedCards(view)
                 .filter(({place, position}) => position !== 'beneath' || drawn.includes(place))
                 .map(card => (

@@ -3,6 +3,7 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import {awaited, namesOf} from '../../../entities/absences';
 import type {SessionView} from '../../../entities/SessionView';
+import {chooserName} from '../../../entities/sessionWords';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useRosterActions} from '../../../hooks/useRosterActions';
 
@@ -25,7 +26,7 @@ export default function Done({view, onShowMatches}: Props): ReactElement {
             message={
                 isWaiting
                     ? `Still to finish: ${namesOf(view, awaitedIds)}.`
-                    : 'Everyone has finished, so all that is left is to pick a place.'
+                    : `Everyone has finished, so it's up to ${chooserName(view)} now.`
             }>
             <Button title="See matches" onPress={onShowMatches} />
             {isWaiting && <Button variant="plain" icon="bell" title="Remind them" onPress={remind} />}

@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
 import {awaited, droppable, namesOf} from '../../../entities/absences';
 import {canTakeOver} from '../../../entities/roster';
