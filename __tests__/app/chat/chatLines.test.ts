@@ -1,14 +1,11 @@
-import {Settings} from 'luxon';
 import {chatLines, startsDay, startsRun} from '../../../src/entities/chatLines';
-
-Settings.defaultZone = 'America/New_York';
 
 const message = (senderId, time, clientId = 'one') => ({
     id: 1,
     senderId,
     clientId,
     text: 'Hi',
-    sentAt: `2027-01-${time}:00-05:00`,
+    sentAt: new Date(`2027-01-${time}`).toISOString(),
 });
 const unsent = {clientId: 'one', text: 'Hi', queuedAt: '2020-01-01T00:00:00Z', state: 'sending'};
 
