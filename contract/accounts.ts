@@ -5,8 +5,11 @@ import {limits} from './limits';
 // Any alphabet is welcome. No mail confirms an address, so this catches slips such as "ada@example,com".
 const EMAIL = /^[^\s@",]+@[^\s@,.]+(\.[^\s@,.]+)+$/;
 
-export const emailSchema = requiredText(limits.emailLength, 'Enter your email address.')
+// Lower case comes first, because it can make a text longer.
+export const emailSchema = z
+    .string()
     .toLowerCase()
+    .pipe(requiredText(limits.emailLength, 'Enter your email address.'))
     .pipe(z.email({pattern: EMAIL, error: 'Enter an email address like name@example.com.'}));
 
 export const passwordSchema = z

@@ -24,7 +24,7 @@ export function requiredText(maxLength: number, whenEmpty: string): z.ZodString 
 export const idSchema = z.guid().toLowerCase();
 export const restaurantIdSchema = requiredText(200, 'Name a restaurant.');
 /** A random id that a phone makes up. */
-export const clientIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, dashes or underscores.');
+export const clientIdSchema = z.string().regex(/^[\w-]{1,64}$/, 'Use 1 to 64 letters, digits, dashes or underscores');
 export const instantSchema = z.iso.datetime({offset: true});
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);
@@ -34,7 +34,7 @@ export const countSchema = z.int32().min(0);
 export function queryNumber(schema: z.ZodType<number, number>): z.ZodType<number, string> {
     return z
         .string()
-        .regex(/^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i, 'Expected a number.')
+        .regex(/^[-+]?(\d+(\.\d*)?|\.\d+)(e[-+]?\d+)?$/i, 'Expected a number')
         .transform(Number)
         .pipe(schema);
 }

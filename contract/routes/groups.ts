@@ -6,7 +6,10 @@ import {limits} from '../limits';
 import {nothing, type RouteTable} from './route';
 
 export const inGroup = z.object({groupId: idSchema});
-export const userIdsSchema = z.array(idSchema).min(1).max(limits.groupMembers);
+export const userIdsSchema = z
+    .array(idSchema)
+    .min(1, 'Pick at least one person.')
+    .max(limits.groupMembers, `Pick at most ${limits.groupMembers} people at a time.`);
 const groupReply = z.object({group: groupSchema});
 
 export const groupRoutes = {

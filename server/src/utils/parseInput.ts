@@ -6,6 +6,8 @@ export function parseInput<Output>(schema: z.ZodType<Output>, input: unknown): O
     if (parsed.success) {
         return parsed.data;
     }
-    const [issue] = parsed.error.issues;
-    throw new Refusal('invalid_input', [issue?.path.join('.'), issue?.message].filter(Boolean).join(': '));
+    const {path = [], message = ''} = parsed.error.issues[0] ?? {};
+    // The contract has a sentence for whatever a user can get wrong. The rest is for programmers, who need the field.
+    const standsAlone = message.endsWith('.') || path.length === 0;
+    throw new Refusal('invalid_input', standsAlone ? message : `${path.join('.')}: ${message}`);
 }

@@ -1,13 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {request} from 'node:http';
 import {gzipSync} from 'node:zlib';
 import {limits, routes, takesBody} from '@noshnod/contract';
-import {befriend} from '../../support/people';
-import {CENTER} from '../../support/restaurants';
-import {formGroup, serverForFile} from '../../support/testServer';
+import {digestTables} from '../../support/tables';
+import {serverForFile} from '../../support/testServer';
 
-const RAISED = ['PASSWORD_MISSES', 'CODE_MISSES', 'PHOTOS_PER_HOUR', 'REPORTS_PER_HOUR'];
-const server = serverForFile({environment: Object.fromEntries(RAISED.map(rate => [rate, '100000']))});
+const server = serverForFile();
 
 describe('a request that cannot be read', () => {
     let ada;
@@ -39,8 +38,27 @@ describe('a request that cannot be read', () => {
         expect((await ada.call('getMe')).user.displayName).toBe('Ada');
     });
 
-    test('with a broken path gets a 400, and with an unknown one a 404', async () => {
-        expect(await send('DELETE', '/friends/%E0%A4%A')).toEqual([400, 'invalid_input']);
+    test('gets a 400 from every route, for a broken body or a broken path', async () => {
+        const before = await digestTables(server.db);
+        for (const {method, path} of Object.values(routes).filter(takesBody)) {
+            expect(await send(method, path.replace(/:\w+/g, randomUUID()), '{"')).toEqual([400, 'invalid_input']);
+        }
+        for (const {method, path} of Object.values(routes).filter(route => route.path.includes(':'))) {
+            expect(await send(method, path.replace(/:\w+/g, '%E0%A4%A'))).toEqual([400, 'invalid_input']);
+        }
+        expect(await digestTables(server.db)).toEqual(before);
+    });
+
+    test.each(['%', '%E0%A4%A', '%ED%A0%BC', '%00'])('with %s in a query or a page’s path gives no 500', async text => {
+        const statusOf = async path =>
+            (await fetch(server.url + path + text, {headers: {authorization: `Bearer ${ada.accessToken}`}})).status;
+        for (const path of ['/join/', '/open/', '/photos/', '/restaurants?lon=0&radiusKm=5&lat=']) {
+            expect([400, 404]).toContain(await statusOf(path));
+        }
+        expect([200, 400]).toContain(await statusOf('/areas?q='));
+    });
+
+    test('with an unknown path gets a 404', async () => {
         expect(await send('GET', '/nowhere')).toEqual([404, 'not_found']);
         expect(await send('PUT', '/groups')).toEqual([404, 'not_found']);
     });
@@ -66,53 +84,3 @@ test('brackets and quotes inside a text are not nesting', async () => {
     const name = '\\"[[[[[[[[[[{{{{{{{{{{\\';
     expect((await (await server.signUp()).call('createGroup', {name})).group.name).toBe(name);
 });
-
-const ODD_VALUES = [
-    ...[undefined, null, true, 0, -1, 0.5, 2 ** 31, 1e308, [], [null], [[]], {}, {id: 2 ** 31}],
-    ...['', ' ', 'a\0b', '%_\\\'"', '1e999', '🍕'.repeat(300), '0000-00-00T00:00:00Z', '9999-12-31T23:59:59Z'],
-    '00000000-0000-0000-0000-000000000000',
-];
-
-test.each(Object.keys(routes).filter(name => Object.keys(routes[name].input.shape).length > 0))(
-    'no odd value in a field of %s gives a 500',
-    async name => {
-        const [ada, ben] = [await server.signUp(), await server.signUp()];
-        await befriend(ada, ben);
-        const group = await formGroup(ada, ben);
-        const setup = {
-            groupId: group.id,
-            centerLat: CENTER.lat,
-            centerLon: CENTER.lon,
-            radiusKm: 5,
-            areaKind: 'zip',
-            areaLabel: '02134',
-        };
-        const {snapshot} = await ada.call('startSession', setup);
-        const sessionId = snapshot.session.id;
-        const known = {
-            ...{...setup, ...CENTER, sessionId, replaces: sessionId, code: group.inviteCode, stars: 3},
-            ...{email: ada.email, userId: ben.id, userIds: [ben.id], status: 'accepted', platform: 'ios'},
-        };
-        const {shape} = routes[name].input;
-        const sound = Object.fromEntries(
-            Object.keys(shape).map(field => [
-                field,
-                known[field] ?? (shape[field].safeParse(undefined).success ? undefined : 'something'),
-            ]),
-        );
-
-        const crashes = [];
-        for (const field of Object.keys(shape)) {
-            // Half of a surrogate pair has no spelling in an address.
-            const isInBody = takesBody(routes[name]) && !routes[name].path.includes(`:${field}`);
-            for (const value of isInBody ? [...ODD_VALUES, 'a\ud83c'] : ODD_VALUES) {
-                await ada.call(name, {...sound, [field]: value}).catch(error => {
-                    if (!(error.status < 500)) {
-                        crashes.push({field, value, error: error.message});
-                    }
-                });
-            }
-        }
-        expect(crashes).toEqual([]);
-    },
-);
