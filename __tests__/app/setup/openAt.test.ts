@@ -35,3 +35,8 @@ test("the area's time zone is named only when its clocks differ from the phone's
     expect(nameOfOtherZone('America/Los_Angeles', TEN_PAST_NOON)).toBe('Los Angeles time');
     expect(nameOfOtherZone('America/Toronto', TEN_PAST_NOON)).toBeNull();
 });
+
+test("a zone that the phone does not know is taken to be the phone's own", () => {
+    expect(nameOfOtherZone('Europe/Renamed', TEN_PAST_NOON)).toBeNull();
+    expect(new Date(suggestOpenAt('dinner', TEN_PAST_NOON, 'Europe/Renamed')).getHours()).toBe(19);
+});

@@ -4,19 +4,22 @@ import union from 'lodash/union';
 import {DateTime} from 'luxon';
 import type {Choice} from '../Choice';
 import {formatDay, formatTime} from '../dates';
+import {knownZone} from '../knownZone';
 
 const HALF_HOUR_MS = 30 * 60_000;
 const MEAL_HOURS: Record<MealType, number[]> = {breakfast: [9], lunch: [12], dinner: [19], any: [12, 19]};
 
 function comingHalfHours(now: number, zone: string): number[] {
-    const hourBegan = DateTime.fromMillis(now, {zone}).startOf('hour').toMillis();
+    const hourBegan = DateTime.fromMillis(now, {zone: knownZone(zone)})
+        .startOf('hour')
+        .toMillis();
     return range(hourBegan, now + timings.openAtHorizonMs, HALF_HOUR_MS).filter(time => time >= now);
 }
 
 /** The meal's next usual time on the area's clocks. */
 export function suggestOpenAt(mealType: MealType, now: number, zone: string): string {
     const isMealTime = (time: number): boolean => {
-        const {hour, minute} = DateTime.fromMillis(time, {zone});
+        const {hour, minute} = DateTime.fromMillis(time, {zone: knownZone(zone)});
         return minute === 0 && MEAL_HOURS[mealType].includes(hour);
     };
     // The day that clocks go back can leave no such time within 24 hours.
@@ -33,6 +36,6 @@ export function openAtChoices(chosen: string, now: number, zone: string): Choice
 
 /** "Los Angeles time", unless the area's clocks agree with the phone's. Hermes on iOS cuts Intl's own names short. */
 export function nameOfOtherZone(zone: string, now: number): string | null {
-    const agrees = DateTime.fromMillis(now, {zone}).offset === DateTime.fromMillis(now).offset;
+    const agrees = DateTime.fromMillis(now, {zone: knownZone(zone)}).offset === DateTime.fromMillis(now).offset;
     return agrees ? null : `${zone.slice(zone.lastIndexOf('/') + 1).replace(/_/g, ' ')} time`;
 }
