@@ -38,7 +38,9 @@ test('a deck emptied by hiding links to Settings', async ({openPhone, server}) =
     const ada = await openPhone();
     const {session, candidates} = await startSession(ada, await formGroup(ada));
     const earlier = await server.enter(ada.account, session.id);
-    await Promise.all(candidates.map(({id}) => earlier.pass(id, {hide: true})));
+    for (const {id} of candidates) {
+        await earlier.pass(id, {hide: true});
+    }
 
     await gather([ada]);
     await expectText(ada, "You've hidden every place here");

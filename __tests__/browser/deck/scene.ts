@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {schemeLink} from '@noshnod/contract';
 import {expect, formGroup, startSession} from '../support';
 
@@ -28,10 +29,14 @@ export async function gather(people, setup = {}) {
 
 /** Swipes as a phone's or an account's user, from a socket of its own. */
 export async function swipeAs(server, someone, sessionId, {like = [], pass = []}) {
-    const user = await server.enter(someone.account ?? someone, sessionId);
-    const answers = await Promise.all([...like.map(({id}) => user.like(id)), ...pass.map(({id}) => user.pass(id))]);
-    user.socket.ws.close();
-    expect(answers.filter(({status}) => status !== 'accepted')).toEqual([]);
+    const {socket} = await server.enter(someone.account ?? someone, sessionId);
+    const places = [...like, ...pass];
+    for (const place of places) {
+        const decision = like.includes(place) ? 'like' : 'pass';
+        socket.send({type: 'swipe', clientId: randomUUID(), sessionId, restaurantId: place.id, decision});
+    }
+    await expect.poll(() => socket.answers.filter(({status}) => status === 'accepted').length).toBe(places.length);
+    socket.ws.close();
 }
 
 /** The swipes that the server holds for a phone's user, as `[restaurantId, decision]`. */
