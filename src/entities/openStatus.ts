@@ -1,5 +1,6 @@
 import type {Schedule} from '@noshnod/contract';
 import {DateTime} from 'luxon';
+import {knownZone} from './knownZone';
 
 export const DAY_MS = 24 * 60 * 60_000;
 const SOON_MS = 45 * 60_000;
@@ -11,7 +12,7 @@ export interface OpenStatus {
 
 /** A time as it is where the place stands, wherever the phone is. */
 export function localTime(millis: number, {timeZone}: Schedule): DateTime {
-    return DateTime.fromMillis(millis, {zone: timeZone, locale: 'en-US'});
+    return DateTime.fromMillis(millis, {zone: knownZone(timeZone), locale: 'en-US'});
 }
 
 /** As a sign on a door has it: "5 PM", "11:30 AM", "noon", "midnight". */
