@@ -94,7 +94,11 @@ const lifecycle: Comparison = (before, after) => {
  * come from the states alone, it does not matter which server made those commits.
  */
 export function eventsBetween(before: SessionState, after: SessionState, viewer: Viewer): SessionEvent[] {
-    return [ownSwipes, roster, totalsAndMatches, chat, lifecycle].flatMap(compare => compare(before, after, viewer));
+    const events: SessionEvent[] = [];
+    for (const compare of [ownSwipes, roster, totalsAndMatches, chat, lifecycle]) {
+        events.push(...compare(before, after, viewer));
+    }
+    return events;
 }
 
 /** Events cannot describe a new deck, a hidden list read anew, or more messages than a state keeps. */

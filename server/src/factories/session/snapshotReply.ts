@@ -29,7 +29,7 @@ export function toSnapshot(state: SessionState, userId: string, {setup, ...surro
         ...toRoster(state),
         ...surroundings,
         hiddenIds: [...requireSeat(state, userId).hiddenIds],
-        swipes: [...ledger.standing.values()].map(toSwipe),
+        swipes: ledger.swipes.filter(swipe => !swipe.undoClientId).map(toSwipe),
         undoableClientId: undoableSwipe(ledger)?.clientId ?? null,
         totals: cards.map(card => toTotal(state, card)).filter(total => total.likes || total.passes),
         matches: cards.flatMap(({restaurantId, matchedAt}) =>

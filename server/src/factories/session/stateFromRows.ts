@@ -1,7 +1,9 @@
 import type {Message} from '@noshnod/contract';
 import groupBy from 'lodash/groupBy';
+import map from 'lodash/map';
+import partition from 'lodash/partition';
 import type Session from '../../entities/Session';
-import type {Ledger, Seat, SessionState, SwipeRecord} from '../../rules/session/SessionState';
+import type {Card, Ledger, Seat, SessionState, SwipeRecord} from '../../rules/session/SessionState';
 import {recount} from '../../rules/session/tally';
 
 /** A session's rows in the other tables. Times are epoch milliseconds. */
@@ -20,12 +22,28 @@ function toLedgers({swipes, messageClientIds}: SessionRows): Map<string, Ledger>
     return new Map(
         Object.keys({...swipesByUser, ...messageClientIds}).map(userId => {
             const own = swipesByUser[userId] ?? [];
-            const standing = new Map(
-                own.filter(swipe => !swipe.undoClientId).map(swipe => [swipe.restaurantId, swipe]),
-            );
-            return [userId, {swipes: own, standing, messageClientIds: messageClientIds[userId] ?? []}];
+            const undos = own.filter(swipe => swipe.undoClientId).length;
+            return [userId, {swipes: own, undos, messageClientIds: messageClientIds[userId] ?? []}];
         }),
     );
+}
+
+function toCards({cards, swipes}: SessionRows): Card[] {
+    const standing = groupBy(
+        swipes.filter(swipe => !swipe.undoClientId),
+        'restaurantId',
+    );
+    return cards.map(({restaurantId, matchedAt}) => {
+        const [likes, passes] = partition(standing[restaurantId], {decision: 'like'});
+        return {
+            restaurantId,
+            likedBy: map(likes, 'userId'),
+            passedBy: map(passes, 'userId'),
+            likes: 0,
+            passes: 0,
+            matchedAt,
+        };
+    });
 }
 
 export function toSessionState(session: Session, rows = NO_ROWS): SessionState {
@@ -44,7 +62,7 @@ export function toSessionState(session: Session, rows = NO_ROWS): SessionState {
         joinRequestIds: session.joinRequestIds,
         ledgers: toLedgers(rows),
         deals: session.deals,
-        cards: rows.cards.map(card => ({...card, likes: 0, passes: 0})),
+        cards: toCards(rows),
         everMatchedIds: session.everMatchedIds,
         decision: restaurantId && decidedAt ? {restaurantId, drawn, decidedAt: decidedAt.getTime()} : null,
         lastMessageId: session.lastMessageId,

@@ -10,8 +10,7 @@ export interface SwipeRecord extends Swipe {
 export interface Ledger {
     /** Oldest first, undone ones included. */
     swipes: readonly SwipeRecord[];
-    /** The swipes that stand, by restaurant. */
-    standing: ReadonlyMap<string, SwipeRecord>;
+    undos: number;
     messageClientIds: readonly string[];
 }
 
@@ -25,6 +24,9 @@ export interface Seat {
 
 export interface Card {
     restaurantId: string;
+    /** Whose swipes on it stand, whether or not they count. */
+    likedBy: readonly string[];
+    passedBy: readonly string[];
     likes: number;
     passes: number;
     matchedAt: number | null;
@@ -61,7 +63,7 @@ export interface SessionState {
 
 export const RECENT_MESSAGES = 100;
 
-const EMPTY_LEDGER: Ledger = {swipes: [], standing: new Map(), messageClientIds: []};
+const EMPTY_LEDGER: Ledger = {swipes: [], undos: 0, messageClientIds: []};
 
 export function ledgerOf(state: SessionState, userId: string): Ledger {
     return state.ledgers.get(userId) ?? EMPTY_LEDGER;
@@ -69,6 +71,14 @@ export function ledgerOf(state: SessionState, userId: string): Ledger {
 
 export function withLedger(state: SessionState, userId: string, changes: Partial<Ledger>): SessionState {
     return {...state, ledgers: new Map(state.ledgers).set(userId, {...ledgerOf(state, userId), ...changes})};
+}
+
+export function isSwipedBy({likedBy, passedBy}: Card, userId: string): boolean {
+    return likedBy.includes(userId) || passedBy.includes(userId);
+}
+
+export function cardOf(state: SessionState, restaurantId: string): Card | undefined {
+    return state.cards.find(card => card.restaurantId === restaurantId);
 }
 
 export function seatOf(state: SessionState, userId: string): Seat | undefined {

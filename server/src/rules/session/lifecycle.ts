@@ -6,7 +6,14 @@ import {seat} from './roster';
 import type {Card, SessionState} from './SessionState';
 
 function freshCards(candidateIds: readonly string[]): Card[] {
-    return candidateIds.map(restaurantId => ({restaurantId, likes: 0, passes: 0, matchedAt: null}));
+    return candidateIds.map(restaurantId => ({
+        restaurantId,
+        likedBy: [],
+        passedBy: [],
+        likes: 0,
+        passes: 0,
+        matchedAt: null,
+    }));
 }
 
 export function start(state: SessionState, {candidateIds, entrants}: Deal, {now}: Origin): SessionState {

@@ -1,6 +1,6 @@
 import type {CommandOf, Entrant, Origin} from './Command';
 import {requireActive, requireHost} from './guards';
-import {ledgerOf, seatOf, type SessionState} from './SessionState';
+import {isSwipedBy, seatOf, type SessionState} from './SessionState';
 import {recount} from './tally';
 
 export function seat(state: SessionState, entrants: readonly Entrant[], now: number): SessionState {
@@ -13,7 +13,9 @@ export function seat(state: SessionState, entrants: readonly Entrant[], now: num
             joinedAt: now,
             dropped: false,
             // Someone who comes back keeps the swipes that they made before.
-            hiddenIds: hiddenIds.filter(id => !ledgerOf(state, userId).standing.has(id)),
+            hiddenIds: hiddenIds.filter(
+                id => !state.cards.some(card => card.restaurantId === id && isSwipedBy(card, userId)),
+            ),
         }));
     const joinRequestIds = state.joinRequestIds.filter(id => !seats.some(({userId}) => userId === id));
     return recount({...state, joinRequestIds, participants: [...state.participants, ...seats]}, now);

@@ -2,8 +2,8 @@ import {timings, type Participant} from '@noshnod/contract';
 import {ledgerOf, type Ledger, type Seat, type SessionState, type SwipeRecord} from './SessionState';
 
 export function progressOf(state: SessionState, seat: Seat): Participant['progress'] {
-    const {swipes, standing} = ledgerOf(state, seat.userId);
-    if (standing.size + seat.hiddenIds.length >= state.cards.length) {
+    const {swipes, undos} = ledgerOf(state, seat.userId);
+    if (swipes.length - undos + seat.hiddenIds.length >= state.cards.length) {
         return 'done';
     }
     return swipes.length === 0 ? 'notStarted' : 'swiping';
