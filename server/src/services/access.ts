@@ -1,14 +1,24 @@
 import type {EntityManager} from 'typeorm';
-import Block from '../entities/Block';
-import Group from '../entities/Group';
-import Membership from '../entities/Membership';
+import type Block from '../entities/Block';
+import type Group from '../entities/Group';
+import type Membership from '../entities/Membership';
 import Refusal from '../utils/Refusal';
+
+// Nearly every request runs some of these, and building such a small query takes longer than running it.
 
 // Outsiders get the same answer whether or not the group exists.
 const noSuchGroup = (): Refusal => new Refusal('not_found', 'This group is gone, or you are no longer in it.');
 
+async function isMember(manager: EntityManager, groupId: string, userId: string): Promise<boolean> {
+    const rows = await manager.query('SELECT FROM memberships WHERE "groupId" = $1 AND "userId" = $2', [
+        groupId,
+        userId,
+    ]);
+    return rows.length > 0;
+}
+
 export async function requireMember(manager: EntityManager, groupId: string, userId: string): Promise<void> {
-    if (!(await manager.existsBy(Membership, {groupId, userId}))) {
+    if (!(await isMember(manager, groupId, userId))) {
         throw noSuchGroup();
     }
 }
@@ -30,18 +40,21 @@ export async function lockGroupIfMember(
     groupId: string,
     userId: string,
 ): Promise<Group | null> {
-    const group = await manager.findOne(Group, {where: {id: groupId}, lock: {mode: 'for_no_key_update'}});
-    return group && (await manager.existsBy(Membership, {groupId, userId})) ? group : null;
+    const [group] = await manager.query<Group[]>('SELECT * FROM groups WHERE id = $1 FOR NO KEY UPDATE', [groupId]);
+    return group && (await isMember(manager, groupId, userId)) ? group : null;
 }
 
 /** Longest-standing first. */
 export async function listMemberIds(manager: EntityManager, groupId: string): Promise<string[]> {
-    const memberships = await manager.find(Membership, {where: {groupId}, order: {joinedAt: 'ASC', userId: 'ASC'}});
+    const memberships = await manager.query<Membership[]>(
+        'SELECT "userId" FROM memberships WHERE "groupId" = $1 ORDER BY "joinedAt", "userId"',
+        [groupId],
+    );
     return memberships.map(({userId}) => userId);
 }
 
 /** The people whose messages, notes, photos and notifications are kept from this user. */
 export async function listBlockedIds(manager: EntityManager, userId: string): Promise<Set<string>> {
-    const blocks = await manager.findBy(Block, {blockerId: userId});
+    const blocks = await manager.query<Block[]>('SELECT "blockedId" FROM blocks WHERE "blockerId" = $1', [userId]);
     return new Set(blocks.map(({blockedId}) => blockedId));
 }

@@ -1,5 +1,4 @@
-import SignIn from '../../entities/SignIn';
-import User from '../../entities/User';
+import type User from '../../entities/User';
 import type {Context} from '../Context';
 import {verifyAccessToken} from './accessTokens';
 import {requireGoodStanding, signedOut} from './standing';
@@ -11,16 +10,13 @@ export interface Caller {
     expiresAt: Date;
 }
 
+const STANDING =
+    'SELECT "deletedAt", "suspendedAt" FROM users WHERE id = (SELECT "userId" FROM sign_ins WHERE id = $1)';
+
 /** Asks the database as well as the token, so that signing out, suspension and deletion take effect at once. */
 export async function authenticate(context: Context, accessToken: string): Promise<Caller> {
     const {sub: userId, sid: signInId, exp} = await verifyAccessToken(context, accessToken);
-    const standing = await context.db
-        .createQueryBuilder(SignIn, 'signIn')
-        .innerJoin(User, 'account', 'account.id = signIn.userId')
-        .select('account.deletedAt', 'deletedAt')
-        .addSelect('account.suspendedAt', 'suspendedAt')
-        .where({id: signInId})
-        .getRawOne<Pick<User, 'deletedAt' | 'suspendedAt'>>();
+    const [standing] = await context.db.query<User[]>(STANDING, [signInId]);
     if (!standing) {
         throw signedOut();
     }

@@ -1,6 +1,9 @@
 import type {EntityManager} from 'typeorm';
-import Session from '../../entities/Session';
 
 export async function findActiveSessionId(manager: EntityManager, groupId: string): Promise<string | undefined> {
-    return (await manager.findOne(Session, {select: {id: true}, where: {groupId, status: 'active'}}))?.id;
+    const [session] = await manager.query<{id: string}[]>(
+        `SELECT id FROM sessions WHERE "groupId" = $1 AND status = 'active'`,
+        [groupId],
+    );
+    return session?.id;
 }
