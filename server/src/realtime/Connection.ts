@@ -1,30 +1,17 @@
-import {setTimeout as sleep} from 'node:timers/promises';
 import {closeCodes, type Operation} from '@noshnod/contract';
-import type {RateLimiterMemory, RateLimiterRes} from 'rate-limiter-flexible';
 import type {WebSocket} from 'ws';
 import {listBlockedIds} from '../services/access';
 import {authenticate} from '../services/accounts/authenticate';
-import type {Context} from '../services/Context';
 import {listActiveSessionIds} from '../services/sessions/listActiveSessionIds';
 import {isOutage} from '../utils/isOutage';
 import Refusal from '../utils/Refusal';
 import type {Client} from './Client';
+import type {Hub} from './Hub';
 import Inbox from './Inbox';
 import Line from './Line';
 import {readFrame} from './readFrame';
-import type Subscriptions from './Subscriptions';
-import type Switchboard from './Switchboard';
 
 export const HELLO_WITHIN_MS = 10_000;
-/** Against the rate of events, since a snapshot costs far more than a swipe. */
-const EVENTS_PER_SUBSCRIPTION = 5;
-
-export interface Hub {
-    context: Context;
-    switchboard: Switchboard;
-    subscriptions: Subscriptions;
-    eventRate: RateLimiterMemory;
-}
 
 /** One socket, from its hello to its close. */
 export default class Connection {
@@ -62,11 +49,12 @@ export default class Connection {
         const frame = readFrame(text);
         const {client, hub, line} = this;
         if (!client) {
+            clearTimeout(this.expiry);
             return frame.type === 'hello'
-                ? this.greet(frame.accessToken, frame.deviceToken)
+                ? hub.arrivals(() => (line.isOpen ? this.greet(frame.accessToken, frame.deviceToken) : undefined))
                 : line.close(closeCodes.unauthorized);
         }
-        await this.keepToRate(client, frame.type === 'subscribe' ? EVENTS_PER_SUBSCRIPTION : 1);
+        await hub.eventRate.waitForRoom(client, frame.type);
         if (hub.context.clock.now() >= client.expiresAt) {
             line.close(closeCodes.unauthorized);
         }
@@ -95,7 +83,6 @@ export default class Connection {
         if (!line.isOpen) {
             return;
         }
-        clearTimeout(this.expiry);
         this.expiry = this.expireIn(caller.expiresAt.getTime() - clock.now().getTime());
         // It hears events before its sessions are listed, so that none can start unnoticed in between.
         this.client = {...caller, line, deviceToken, blockedIds: new Set(), subscriptions: new Map()};
@@ -107,22 +94,6 @@ export default class Connection {
             serverTime: clock.now().getTime(),
             activeSessionIds: sessionIds.get(caller.userId) ?? [],
         });
-    }
-
-    /** Waits instead of refusing, because a refusal is final and would lose the operation. */
-    private async keepToRate({userId}: Client, events: number): Promise<void> {
-        while (this.line.isOpen) {
-            try {
-                await this.hub.eventRate.consume(userId, events);
-                return;
-            } catch (excess) {
-                this.line.send({
-                    type: 'error',
-                    error: {code: 'rate_limited', message: 'Too many events. The rest will wait.'},
-                });
-                await sleep((excess as RateLimiterRes).msBeforeNext, null, {ref: false});
-            }
-        }
     }
 
     /** Does not wait for the commit, so that a flushed outbox shares commits. */

@@ -1,4 +1,5 @@
 import {closeCodes, type Answer} from '@noshnod/contract';
+import pLimit from 'p-limit';
 import {needsSnapshot} from '../factories/session/eventsBetween';
 import {notInSession, requireSeat} from '../rules/session/guards';
 import {seatOf, type SessionState} from '../rules/session/SessionState';
@@ -11,10 +12,13 @@ import type {Client} from './Client';
 import Subscription from './Subscription';
 
 const TOTALS_WAIT_MS = 100;
+// After a restart every phone asks at once, which must not crowd requests out of the database's connections.
+const SNAPSHOTS_AT_ONCE = 4;
 
 /** This server's subscribers, and when each is sent what. */
 export default class Subscriptions {
     readonly bySession = new SetMap<Subscription>();
+    private readonly inTurn = pLimit(SNAPSHOTS_AT_ONCE);
     // Frames wait for the end of the event loop's turn, so that the next commit is under way while they are sent.
     private readonly due = new Batch<Subscription>(setImmediate, subscription => this.update(subscription, 'urgent'));
     private readonly held = new Batch<Subscription>(
@@ -38,7 +42,12 @@ export default class Subscriptions {
         subscription.sent = null;
         try {
             const state = await this.context.sessions.read(sessionId);
-            const snapshot = await takeSnapshot(this.context, state, client.userId);
+            const snapshot = await this.inTurn(
+                async () => client.line.isOpen && takeSnapshot(this.context, state, client.userId),
+            );
+            if (!snapshot) {
+                return;
+            }
             subscription.learn(state);
             requireSeat(subscription.latest ?? state, client.userId);
             this.due.add(subscription);

@@ -4,7 +4,7 @@ import {Any} from 'typeorm';
 import Block from '../entities/Block';
 import {listGoodSignInIds} from '../services/accounts/listGoodSignInIds';
 import {listActiveSessionIds} from '../services/sessions/listActiveSessionIds';
-import type {Hub} from './Connection';
+import type {Hub} from './Hub';
 
 /** News between servers can be lost, so this asks the database who is still signed in and what has moved on. */
 async function checkAgainstDatabase({context, switchboard, subscriptions}: Hub): Promise<void> {

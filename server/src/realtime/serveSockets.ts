@@ -1,15 +1,18 @@
 import type {Server} from 'node:http';
 import {limits, SOCKET_PATH, timings} from '@noshnod/contract';
-import {RateLimiterMemory} from 'rate-limiter-flexible';
+import pLimit from 'p-limit';
 import {WebSocketServer} from 'ws';
 import type {Context} from '../services/Context';
 import type Peers from '../utils/peers/Peers';
 import {admitUpgrades} from './admitUpgrades';
 import {resync, sendHeartbeats} from './catchUp';
-import Connection, {type Hub} from './Connection';
+import Connection from './Connection';
+import EventRate from './EventRate';
+import type {Hub} from './Hub';
 import Subscriptions from './Subscriptions';
 import type Switchboard from './Switchboard';
 
+const GREETINGS_AT_ONCE = 16;
 const GOODBYE_WITHIN_MS = 2000;
 
 export interface Sockets {
@@ -23,8 +26,8 @@ export function serveSockets(
 ): Sockets {
     const {settings, sessions, tasks, log} = context;
     const subscriptions = new Subscriptions(context);
-    const eventRate = new RateLimiterMemory({points: settings.SOCKET_EVENTS_PER_MINUTE, duration: 60});
-    const hub: Hub = {context, switchboard, subscriptions, eventRate};
+    const eventRate = new EventRate(settings.SOCKET_EVENTS_PER_MINUTE);
+    const hub: Hub = {context, switchboard, subscriptions, eventRate, arrivals: pLimit(GREETINGS_AT_ONCE)};
     const connections = new Set<Connection>();
 
     // ws takes `closeTimeout`, although its types do not list it.
