@@ -72,11 +72,11 @@ export default class Sessions {
         this.replicas.forEach(replica => replica.close());
     }
 
-    /** A first snapshot that is still on its way may belong to this group too, and predate its change. */
+    /** A session that is still loading, or was denied, may belong to this group too. */
     private inGroup(groupId: string): SessionReplica[] {
         return [...this.replicas.values()].filter(replica => {
-            const {view, denial} = replica.state.getState();
-            return view ? view.session.groupId === groupId : !denial;
+            const {view} = replica.state.getState();
+            return !view || view.session.groupId === groupId;
         });
     }
 }
