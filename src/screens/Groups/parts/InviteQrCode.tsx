@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import QRCode from 'react-qr-code';
 import Text from '../../../components/Text';
 import {radii, spacing} from '../../../styles/theme';
 
@@ -13,7 +13,7 @@ export default function InviteQrCode({link}: Props): ReactElement {
     return (
         <View style={styles.column}>
             <View accessible role="img" aria-label="QR code of the invitation" style={styles.frame}>
-                <QRCode value={link} size={208} quietZone={30} />
+                <QRCode value={link} size={160} level="M" />
             </View>
             <Text variant="caption" color="muted" centered>
                 Scan it with a phone's camera to join.
@@ -24,5 +24,6 @@ export default function InviteQrCode({link}: Props): ReactElement {
 
 const styles = StyleSheet.create({
     column: {alignItems: 'center', gap: spacing.sm},
-    frame: {borderRadius: radii.control, overflow: 'hidden'},
+    // The padding is the blank margin that a scanner needs.
+    frame: {padding: 24, borderRadius: radii.control, backgroundColor: '#FFFFFF'},
 });
