@@ -17,7 +17,7 @@ export default defineConfig({
     logLevel: 'warn',
     clearScreen: false,
     plugins: [babel({presets: [worklets]}), react(), svgr({include: '**/*.svg', svgrOptions: {native: true}})],
-    define: {__DEV__: 'true', global: 'globalThis'},
+    define: {global: 'globalThis'},
     resolve: {
         alias: [{find: /^react-native$/, replacement: 'react-native-web'}],
         extensions: [...SOURCE_EXTENSIONS.map(extension => `.web${extension}`), ...SOURCE_EXTENSIONS, '.json'],

@@ -10,17 +10,20 @@ interface Trap {
     resolve(link: Link): void;
 }
 
-/** A TCP proxy on loopback, in front of a server or its database, whose connections can be stalled and cut. */
+/** A TCP proxy on loopback, in front of a server or its database, whose connections can be slowed, stalled and cut. */
 export default class FaultyProxy {
     private readonly listener = createServer(client => this.accept(client));
     private readonly links = new Set<Link>();
     private readonly traps = new Set<Trap>();
 
-    private constructor(private readonly chooseTarget: () => string) {}
+    private constructor(
+        private readonly chooseTarget: () => string,
+        private readonly delayMs: number,
+    ) {}
 
-    /** `chooseTarget` gives the URL that the next connection should go to. */
-    static async start(chooseTarget: () => string): Promise<FaultyProxy> {
-        const proxy = new FaultyProxy(chooseTarget);
+    /** `chooseTarget` gives the URL that the next connection should go to. Bytes take `delayMs` each way. */
+    static async start(chooseTarget: () => string, delayMs = 0): Promise<FaultyProxy> {
+        const proxy = new FaultyProxy(chooseTarget, delayMs);
         await once(proxy.listener.listen(0, '127.0.0.1'), 'listening');
         return proxy;
     }
@@ -53,7 +56,9 @@ export default class FaultyProxy {
     private accept(client: Socket): void {
         const {hostname, port} = new URL(this.chooseTarget());
         const server = connect(Number(port || process.env.PGPORT || POSTGRES_PORT), hostname);
-        const link: Link = new Link(client, server, (direction, bytes) => this.inspect(link, direction, bytes));
+        const link: Link = new Link(client, server, this.delayMs, (direction, bytes) =>
+            this.inspect(link, direction, bytes),
+        );
         this.links.add(link);
         const forget = (): unknown => client.closed && server.closed && this.links.delete(link);
         [client, server].forEach(socket => socket.on('close', forget));

@@ -11,6 +11,7 @@ export default class Link {
     constructor(
         private readonly client: Socket,
         private readonly server: Socket,
+        private readonly delayMs: number,
         private readonly inspect: (direction: Direction, bytes: Buffer) => void,
     ) {
         client.on('data', bytes => (this.lastRequest = bytes));
@@ -40,7 +41,9 @@ export default class Link {
     }
 
     private forward(direction: Direction, from: Socket, to: Socket): void {
-        const pass = (deliver: () => void): unknown => this.held?.push(deliver) ?? deliver();
+        const arrive = (deliver: () => void): unknown => this.held?.push(deliver) ?? deliver();
+        const pass = (deliver: () => void): unknown =>
+            this.delayMs > 0 ? setTimeout(arrive, this.delayMs, deliver) : arrive(deliver);
         from.setNoDelay()
             .on('data', bytes => {
                 this.inspect(direction, bytes);

@@ -1,14 +1,14 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
+import {launchOptions, NO_CHROMIUM} from '../../../dev/chromium';
 import {buildPages} from '../../../dev/server/buildPages';
-import {launchOptions} from './chromium';
 import loadServerSide from './loadServerSide';
 
 /** Builds the pages and fills one database, which each worker then copies. */
 export default async function globalSetup() {
     if (!launchOptions.executablePath) {
-        console.error('Cannot find Chromium: install it or Chrome, or set CHROMIUM_PATH to its executable.');
+        console.error(NO_CHROMIUM);
         process.exit(1);
     }
     const {createThrowawayDatabase, loadBundledData} = loadServerSide();

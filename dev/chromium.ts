@@ -10,13 +10,15 @@ const USUAL_NAMES = [
 
 const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NAMES;
 
+export const NO_CHROMIUM = 'Cannot find Chromium: install it or Chrome, or set CHROMIUM_PATH to its executable.';
+
 export const launchOptions = {
     executablePath: names.map(name => which.sync(name, {nothrow: true})).find(Boolean),
     args: [
         '--disable-background-networking',
         '--disable-gpu',
         '--no-proxy-server',
-        // No test reaches beyond this computer.
+        // No test or benchmark reaches beyond this computer.
         '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
     ],
 };
