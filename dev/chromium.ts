@@ -13,7 +13,7 @@ const names = process.env.CHROMIUM_PATH ? [process.env.CHROMIUM_PATH] : USUAL_NA
 export const NO_CHROMIUM = 'Cannot find Chromium: install it or Chrome, or set CHROMIUM_PATH to its executable.';
 
 export const launchOptions = {
-    executablePath: names.map(name => which.sync(name, {nothrow: true})).find(Boolean),
+    executablePath: names.map(name => which.sync(name, {nothrow: true})).find(path => path !== null),
     args: [
         '--disable-background-networking',
         '--disable-gpu',
