@@ -3,6 +3,7 @@ import type {Device} from './definitions/Device';
 import type {ScreenName} from './definitions/Screens';
 import {screens} from './screens';
 import createApp, {type App} from './services/createApp';
+import keepInvitation from './services/keepInvitation';
 import {barColors} from './styles/theme';
 
 export default function startApp(device: Device): App {
@@ -17,6 +18,7 @@ export default function startApp(device: Device): App {
     );
     navigator.setColors(barColors(colorScheme.getState()));
     colorScheme.subscribe(scheme => navigator.setColors(barColors(scheme)));
+    void keepInvitation(app.router, device.storage);
     app.router.start();
     void app.account.restore();
     return app;

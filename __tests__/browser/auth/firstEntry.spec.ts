@@ -1,4 +1,5 @@
 import {plainImage} from '../../support/people';
+import {openGroup} from '../groups/steps';
 import {expect, formGroup, test} from '../support';
 import {createAccount, field, introduce} from './steps';
 
@@ -40,7 +41,10 @@ test('an account without a name is asked again after a restart, and can sign out
     await expect(phone.button('Sign in')).toBeVisible();
 });
 
-test('a signed-out phone follows an invitation link, signs up and ends in the group', async ({openPhone, server}) => {
+test('a signed-out phone follows an invitation link, signs up across a restart, and ends in the group', async ({
+    openPhone,
+    server,
+}) => {
     const group = await formGroup(await server.createAccount('Ada'));
     const phone = await openPhone({signedOut: true});
     await phone.quit();
@@ -48,10 +52,15 @@ test('a signed-out phone follows an invitation link, signs up and ends in the gr
     await expect(phone.screen.getByText("You're invited to a group.")).toBeVisible();
 
     await createAccount(phone);
+    await expect(field(phone, 'Your name')).toBeVisible();
+    await phone.restart();
     await introduce(phone, 'Ben');
     await expect(field(phone, 'Invite code')).toHaveValue(group.inviteCode);
     await phone.tap('Join');
     await expect(phone.title).toHaveText('Lunch');
     await expect(phone.screen.getByRole('heading', {name: '2 members'})).toBeVisible();
     await expect(phone.screen.getByText('Ben', {exact: true})).toBeVisible();
+
+    await phone.restart();
+    await openGroup(phone);
 });
