@@ -16,9 +16,9 @@ async function askToSignIn(name, headers = {origin: server.url}, url = server.ur
     return {status: response.statusCode, grant: await json(response).catch(() => null)};
 }
 
-test('a test login always gives the same account, also when asked for twice at once', async () => {
-    const [first, second] = await Promise.all([askToSignIn('Ada'), askToSignIn('Ada')]);
-    expect(second.grant.user).toEqual(first.grant.user);
+test('a test login always gives the same account, also when asked for twenty times at once', async () => {
+    const [first, ...others] = await Promise.all(Array.from({length: 20}, () => askToSignIn('Ada')));
+    others.forEach(({grant}) => expect(grant.user).toEqual(first.grant.user));
     await expect(server.toAccount(first.grant).call('getMe')).resolves.toMatchObject({user: {displayName: 'Ada'}});
 });
 

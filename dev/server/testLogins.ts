@@ -14,9 +14,9 @@ export async function grantTestLogin(context: Context, email: string, displayNam
     const user = await exclusively(
         db,
         'test login',
-        async () =>
-            (await db.manager.findOneBy(User, {email, passwordHash: IsNull(), authSubject: IsNull()})) ??
-            db.manager.save(User, {email, displayName, createdAt: clock.now()}),
+        async manager =>
+            (await manager.findOneBy(User, {email, passwordHash: IsNull(), authSubject: IsNull()})) ??
+            manager.save(User, {email, displayName, createdAt: clock.now()}),
     );
     return grantSignIn(context, user.id);
 }

@@ -1,5 +1,5 @@
 import type {PoolConfig} from 'pg';
-import {DataSource} from 'typeorm';
+import {DataSource, type EntityManager} from 'typeorm';
 import {entities} from '../entities';
 import {migrations} from '../migrations';
 import OperatorError from './OperatorError';
@@ -32,10 +32,14 @@ export async function connect(db: DataSource, url: string): Promise<DataSource> 
 }
 
 /** Runs `work` while no other process runs work of the same name on this database. */
-export async function exclusively<Result>(db: DataSource, name: string, work: () => Promise<Result>): Promise<Result> {
+export async function exclusively<Result>(
+    db: DataSource,
+    name: string,
+    work: (holder: EntityManager) => Promise<Result>,
+): Promise<Result> {
     return db.transaction(async holder => {
         await holder.query('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
-        return work();
+        return work(holder);
     });
 }
 
