@@ -127,12 +127,13 @@ describe('choosing the 60', () => {
             {kind: 'ice_cream'},
             {kind: 'fast_food', cuisine: ['donut', 'coffee_shop']},
             {kind: 'cafe', cuisine: ['coffee_shop', 'sandwich']},
+            {kind: 'fast_food', name: 'Midnight Cookies'},
         ]);
         const countTreats = async mealType =>
             (await deal({mealType})).filter(({id}) => treats.some(treat => treat.id === id)).length;
-        expect(await countTreats('dinner')).toBe(4);
+        expect(await countTreats('dinner')).toBe(5);
         await insert(60, northOf(CENTER, 1));
-        expect([await countTreats('lunch'), await countTreats('dinner'), await countTreats('any')]).toEqual([0, 0, 4]);
+        expect([await countTreats('lunch'), await countTreats('dinner'), await countTreats('any')]).toEqual([0, 0, 5]);
     });
 
     test('cafés, bakeries and breakfast places suit breakfast best', async () => {

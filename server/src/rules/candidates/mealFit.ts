@@ -43,8 +43,12 @@ function fitForBreakfast(place: Listing): MealFit {
     return isTreatShop(place) ? MealFit.Poor : MealFit.Fair;
 }
 
+// A chain's key is its name's words run together. Only the last one tells: "Donuts & Diner" serves dinner.
+const TREAT_NAME =
+    /((cookie|donut|doughnut|(?<!pan|crab)cake|smoothie)s?|icecream|kreme|gelato|yogurt|desserts|boba|bubbletea|coffee)$/;
+
 function fitForMainMeal(place: Listing): MealFit {
-    if (isTreatShop(place)) {
+    if (isTreatShop(place) || (place.cuisine.length === 0 && TREAT_NAME.test(place.chainKey))) {
         return MealFit.Poor;
     }
     // Maps list a place's main cuisine first.
