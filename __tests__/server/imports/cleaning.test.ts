@@ -50,6 +50,10 @@ test('a name loses what cannot be seen or stored', async () => {
     expect((await placeWith({name: ' Cafe\u0301\u00a0\0<b>\ud800\n🍜 '})).name).toBe('Café <b> 🍜');
 });
 
+test("a map's two names for one place are joined with a slash", async () => {
+    expect((await placeWith({name: 'Deli Uno;Cantina Dos'})).name).toBe('Deli Uno / Cantina Dos');
+});
+
 test('cuisines are split, folded and listed once', async () => {
     const {cuisine} = await placeWith({cuisine: 'Steak; steak_house, BBQ/Tex-Mex;Thai food;soul food;yes;'});
     expect(cuisine).toEqual(['steak_house', 'barbecue', 'tex_mex', 'thai', 'soul_food']);

@@ -49,7 +49,8 @@ export default class Findings {
         const {id, tags, point} = record;
         const kind = kindFromRecord(record);
         const givenName = tags.name || tags['name:en'] || '';
-        const name = cleanText(givenName);
+        // A map separates a tag's values with a semicolon.
+        const name = cleanText(record.listing ? givenName : givenName.replaceAll(';', ' / '));
         if (isPlaceNode(record) && name && point && isOnEarth(point)) {
             this.addNeighborhood(record, name, point);
         } else if (isClosedForGood(record)) {
