@@ -1,4 +1,9 @@
-import {commonOrChosen, cuisineChoices, searchCuisines} from '../../../src/entities/setup/cuisineChoices';
+import {
+    commonOrChosen,
+    cuisineChoices,
+    searchCuisines,
+    warnOfAbsentCuisines,
+} from '../../../src/entities/setup/cuisineChoices';
 import {maxDistanceChoices, stepRadius} from '../../../src/entities/setup/distances';
 import {describeFilters, NO_FILTERS, warnOfUnknown} from '../../../src/entities/setup/filters';
 
@@ -27,6 +32,12 @@ describe('distances', () => {
 describe('cuisines', () => {
     const ids = 'pizza italian chinese mexican burger sushi indian thai middle_eastern barbecue crepe'.split(' ');
     const inRange = ids.map((id, rank) => ({id, count: 20 - rank}));
+
+    test('the host is warned when none of the chosen cuisines is in range', () => {
+        expect(warnOfAbsentCuisines(inRange, ['georgian'])).toMatch(/^Nothing in range is listed as Georgian\./);
+        expect(warnOfAbsentCuisines(inRange, ['georgian', 'thai'])).toBeUndefined();
+        expect(warnOfAbsentCuisines(inRange, [])).toBeUndefined();
+    });
 
     test('a chosen cuisine is always shown, also when it is rare or out of range', () => {
         const chosen = ['crepe', 'georgian'];

@@ -17,6 +17,15 @@ export function commonOrChosen(choices: readonly CuisineChoice[], chosen: readon
     return choices.filter(({value}, rank) => rank < COMMON_CUISINES || chosen.includes(value));
 }
 
+/** A cuisine filter lets unknown cuisines through, so its deck can be full and hold nothing that was asked for. */
+export function warnOfAbsentCuisines(inRange: DeckPreview['cuisines'], chosen: readonly string[]): string | undefined {
+    if (chosen.length === 0 || inRange.some(({id}) => chosen.includes(id))) {
+        return undefined;
+    }
+    const names = chosen.length > 2 ? 'any of your cuisines' : chosen.map(cuisineName).join(' or ');
+    return `Nothing in range is listed as ${names}. You'd get only places of unknown cuisine.`;
+}
+
 export function searchCuisines(choices: readonly CuisineChoice[], text: string): CuisineChoice[] {
     const index = new Fuse(choices, {keys: ['label', 'value'], threshold: 0.25, ignoreDiacritics: true});
     return index.search(text).map(({item}) => item);

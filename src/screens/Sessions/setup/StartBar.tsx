@@ -4,10 +4,12 @@ import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import HintBox from '../../../components/HintBox';
 import Text from '../../../components/Text';
+import {warnOfAbsentCuisines} from '../../../entities/setup/cuisineChoices';
 import {countOf} from '../../../entities/wording';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOffline} from '../../../hooks/useConnection';
 import type {LivePreview} from '../../../hooks/useDeckPreview';
+import {useSetupField} from '../../../hooks/useSetupField';
 import {spacing} from '../../../styles/theme';
 import EmptyDeckHint from './EmptyDeckHint';
 
@@ -30,7 +32,9 @@ export default function StartBar({title, hasArea, preview, attempt, onStart}: Pr
     const isOffline = useIsOffline();
     const count = hasArea ? describeCount(preview) : 'Choose an area';
     const isCounted = !!preview.data && preview.isCurrent;
-    useAnnouncement(isCounted ? count : undefined);
+    const cuisines = useSetupField('cuisines').value;
+    const warning = preview.data?.count ? warnOfAbsentCuisines(preview.data.cuisines, cuisines) : undefined;
+    useAnnouncement(isCounted ? (warning ?? count) : undefined);
     return (
         <>
             {isOffline ? (
@@ -38,12 +42,13 @@ export default function StartBar({title, hasArea, preview, attempt, onStart}: Pr
             ) : (
                 <>
                     {preview.data?.count === 0 && !attempt.error && <EmptyDeckHint preview={preview.data} />}
+                    {!!warning && <Text variant="caption">{warning}</Text>}
                     <ErrorNotice error={attempt.error} onRetry={onStart} />
                 </>
             )}
             <View style={styles.bar}>
                 <Text variant="heading" color={isCounted ? 'text' : 'muted'} style={styles.half}>
-                    {count}
+                    {!isOffline && count}
                 </Text>
                 <Button
                     title={title}
