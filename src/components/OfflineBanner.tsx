@@ -2,7 +2,9 @@ import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {countOf} from '../entities/wording';
+import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useIsOffline, useWaitingCount} from '../hooks/useConnection';
+import {useIsInFront} from '../hooks/useNavigation';
 import {spacing} from '../styles/theme';
 import Icon from './Icon';
 import Text from './Text';
@@ -11,6 +13,8 @@ export default function OfflineBanner(): ReactElement | null {
     const styles = useStyles();
     const isOffline = useIsOffline();
     const waiting = useWaitingCount();
+    // On a phone, the status role announces nothing.
+    useAnnouncement(useIsInFront() && isOffline ? 'Offline' : undefined);
     if (!isOffline) {
         return null;
     }

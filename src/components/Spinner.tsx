@@ -4,7 +4,14 @@ import {useColors} from '../hooks/useColors';
 import {spacing} from '../styles/theme';
 
 export default function Spinner(): ReactElement {
-    return <ActivityIndicator aria-label="Loading" size="large" color={useColors().primary} style={styles.spinner} />;
+    return (
+        <ActivityIndicator
+            accessibilityLabel="Loading"
+            size="large"
+            color={useColors().primary}
+            style={styles.spinner}
+        />
+    );
 }
 
 const styles = StyleSheet.create({

@@ -43,6 +43,8 @@ export default function StarRating({stars, label, onChange}: Props): ReactElemen
                     key={value}
                     role="radio"
                     aria-label={countOf(value, 'star')}
+                    // A phone's screen reader skips the group, and its label with it.
+                    accessibilityHint={label}
                     aria-checked={value === stars}
                     onPress={() => onChange(value)}
                     style={styles.target}>

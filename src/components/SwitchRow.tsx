@@ -12,16 +12,20 @@ interface Props {
     onChange(value: boolean): void;
 }
 
+// By its name, @rneui would look white up in the dark theme, where it is black.
+const THUMB = '#FFFFFF';
+
 export default function SwitchRow({value, onChange, ...row}: Props): ReactElement {
     const {outline, primary} = useColors();
     const control = (
         <Switch
-            aria-label={row.title}
+            // A phone's Switch ignores aria-label.
+            accessibilityLabel={row.title}
             value={value}
             onValueChange={onChange}
             // Only the track tells the state. @rneui would tint the thumb, even when the switch is off.
-            color="white"
-            thumbColor="white"
+            color={THUMB}
+            thumbColor={THUMB}
             trackColor={{false: outline, true: primary}}
         />
     );

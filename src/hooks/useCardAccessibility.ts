@@ -38,6 +38,8 @@ export function useCardAccessibility(
         'aria-label': label,
         accessibilityHint: 'Shows its details',
         accessibilityActions: CARD_ACTIONS,
+        // iOS reports a double tap here, and Android as the `activate` action.
+        onAccessibilityTap: handlers.activate,
         onAccessibilityAction: event => handlers[event.nativeEvent.actionName]?.(),
     };
 }
