@@ -37,7 +37,10 @@ export default function ConfirmProvider({children}: Props): ReactElement {
                     onBackdropPress={() => answer(false)}
                     pressableProps={{accessible: false, focusable: false}}
                     overlayStyle={styles.dialog}>
-                    <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+                    <ScrollView
+                        alwaysBounceVertical={false}
+                        keyboardShouldPersistTaps="handled"
+                        contentContainerStyle={styles.content}>
                         <Text role="heading" variant="title">
                             {asked.title}
                         </Text>

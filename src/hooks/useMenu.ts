@@ -1,5 +1,6 @@
 import {useActionSheet} from '@expo/react-native-action-sheet';
 import {useTheme} from '@rneui/themed';
+import {Keyboard} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {radii} from '../styles/theme';
 
@@ -19,6 +20,8 @@ export function useMenu(): ShowMenu {
     const {bottom} = useSafeAreaInsets();
     return (title, offered) => {
         const items = offered.filter(item => item !== false);
+        // On Android, the first tap in the sheet would only close the keyboard.
+        Keyboard.dismiss();
         showActionSheetWithOptions(
             {
                 title,
