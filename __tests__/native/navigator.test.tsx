@@ -1,5 +1,5 @@
 import {act, fireEvent, render, screen, within} from '@testing-library/react-native';
-import {Text} from 'react-native';
+import {Keyboard, Text} from 'react-native';
 import {Navigation} from 'react-native-navigation';
 import {ApplicationMock, mockNativeComponents, VISIBLE_SCREEN_TEST_ID} from 'react-native-navigation/Mock';
 import {barColors} from '../../src/styles/theme';
@@ -152,6 +152,25 @@ test("Cancel, Android's back button and iOS's swipe down cannot bypass an interc
     await run(stopIntercepting);
     expect(mergeOptions).toHaveBeenLastCalledWith(stack.id, {modal: {swipeToDismiss: true}});
     fireEvent.press(front().getByText('Cancel'));
+    expectInFront('Home/Show');
+});
+
+test('the keyboard closes whenever another screen comes to the front', async () => {
+    const dismiss = jest.spyOn(Keyboard, 'dismiss');
+    await run(() => navigator.push(frontId(), group));
+    await openForm();
+    await run(() => navigator.close(frontId()));
+    expect(dismiss).toHaveBeenCalledTimes(3);
+});
+
+test('closing a modal also closes what it has presented, but not the modal beneath it', async () => {
+    await openForm();
+    const lowest = frontId();
+    await run(() => navigator.showModal(group));
+    await run(() => navigator.close(frontId()));
+    expectInFront(form.name);
+    await run(() => navigator.showModal(group));
+    await run(() => navigator.close(lowest));
     expectInFront('Home/Show');
 });
 

@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import takeWhile from 'lodash/takeWhile';
+import {Keyboard} from 'react-native';
 import {type Layout, Navigation, type Options} from 'react-native-navigation';
 import type {BarColors, Navigator, ScreenRegistration, Tab, TabName, TopBar} from '../../definitions/Navigator';
 import type {Unsubscribe} from '../../definitions/Observed';
@@ -31,6 +32,8 @@ export default class NativeNavigator implements Navigator {
                 this.buttonListeners.get(componentId)?.();
             }
         });
+        // Android would leave one screen's keyboard standing over the next.
+        screens.front.subscribe(() => Keyboard.dismiss());
     }
 
     register(screens: ScreenRegistration[]): void {
@@ -99,6 +102,9 @@ export default class NativeNavigator implements Navigator {
         if (below) {
             this.screens.remove(stack.slice(position));
             void Navigation.popTo(below.id);
+        } else if (screen === this.screens.inModals[0]) {
+            // Under a dialog or a share sheet, iOS's `dismissModal` would only empty the modal and leave it up.
+            void this.dismissModals({isAnimated: true});
         } else if (screen.stack.kind === 'modal') {
             this.screens.remove(stack);
             void Navigation.dismissModal(screenId);
