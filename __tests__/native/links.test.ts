@@ -43,3 +43,14 @@ test.each(['ios', 'android'])('on %s a link reaches the running app until it uns
     send(INVITATION);
     expect(listener.mock.calls).toEqual([[INVITATION]]);
 });
+
+test('on iOS a canceled call is no failure, unless the device cannot call at all', async () => {
+    const {links} = start('ios');
+    const {Linking} = require('react-native');
+    Linking.openURL.mockRejectedValue(new Error('Unable to open URL'));
+    Linking.canOpenURL.mockResolvedValue(true);
+    await expect(links.open('tel:+16175550123')).resolves.toBeUndefined();
+    await expect(links.open('https://example.com')).rejects.toThrow('Unable to open URL');
+    Linking.canOpenURL.mockResolvedValue(false);
+    await expect(links.open('tel:+16175550123')).rejects.toThrow('Unable to open URL');
+});

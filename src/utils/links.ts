@@ -2,6 +2,18 @@ import {Linking, Platform} from 'react-native';
 import type {Links} from '../definitions/Device';
 import type {Navigator} from '../definitions/Navigator';
 
+async function open(url: string): Promise<void> {
+    try {
+        await Linking.openURL(url);
+    } catch (error) {
+        // iOS asks before it dials, and reports Cancel as a failure.
+        const isCanceledCall = Platform.OS === 'ios' && url.startsWith('tel:') && (await Linking.canOpenURL(url));
+        if (!isCanceledCall) {
+            throw error;
+        }
+    }
+}
+
 export function createLinks(navigator: Pick<Navigator, 'onLaunch'>): Links {
     const listeners = new Set<(url: string) => void>();
     const unheard: string[] = [];
@@ -25,7 +37,7 @@ export function createLinks(navigator: Pick<Navigator, 'onLaunch'>): Links {
     }
 
     return {
-        open: url => Linking.openURL(url),
+        open,
         openSystemSettings: () => Linking.openSettings(),
         onIncoming(listener) {
             listeners.add(listener);
