@@ -1,6 +1,7 @@
 import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
-import {useIsInFront} from './useNavigation';
+import {useInFront} from './useInFront';
+import {subscribeToAll} from './useObserved';
 import {useObservedInFront} from './useObservedInFront';
 import {useAccountScope} from './useScreenContext';
 
@@ -19,24 +20,24 @@ export function useWaitingCount(): number {
 /** The server's time in epoch milliseconds, renewed while the screen is in front. A phone's own clock may be wrong. */
 export function useNow(intervalMs = 30_000): number {
     const {clockOffsetMs} = useAccountScope().socket;
-    const isInFront = useIsInFront();
+    const inFront = useInFront();
     const [now, setNow] = useState(() => Date.now() + clockOffsetMs.getState());
     useEffect(() => {
-        if (!isInFront) {
-            return undefined;
-        }
         const tick = (): void => {
+            if (!inFront.getState()) {
+                return;
+            }
             const current = Date.now() + clockOffsetMs.getState();
             // Under a second is not worth a render.
             setNow(shown => (Math.abs(current - shown) < 1000 ? shown : current));
         };
         tick();
         const timer = setInterval(tick, intervalMs);
-        const unsubscribe = clockOffsetMs.subscribe(tick);
+        const unsubscribe = subscribeToAll([clockOffsetMs, inFront], tick);
         return () => {
             clearInterval(timer);
             unsubscribe();
         };
-    }, [clockOffsetMs, intervalMs, isInFront]);
+    }, [clockOffsetMs, intervalMs, inFront]);
     return now;
 }
