@@ -3,6 +3,8 @@ process.env.TZ = 'UTC';
 
 module.exports = {
     testTimeout: 30_000,
+    // A file that runs two servers can hold 28 of PostgreSQL's 100 connections.
+    maxWorkers: 3,
     projects: [
         {
             displayName: 'node',

@@ -1,18 +1,16 @@
 import {limits, type DeckSearch} from '@noshnod/contract';
+import sortBy from 'lodash/sortBy';
 import type {Candidate} from './Candidate';
 import {judgeByAll, type Filter} from './filters';
 import {MealFit, mealFit} from './mealFit';
 
-interface Entry {
-    candidate: Candidate;
-    /** Known to meet every filter. */
-    isCertain: boolean;
-    fit: MealFit;
-}
-
 /** Chooses a deck's places from candidates that are offered nearest first. */
 export default class Shortlist {
-    private readonly entriesByChain = new Map<string, Entry>();
+    private readonly chains = new Set<string>();
+    /** Known to meet every filter. */
+    private readonly certain: Candidate[] = [];
+    /** These pass only because a field is unknown. */
+    private readonly uncertain: Candidate[] = [];
     private unbeatable = 0;
 
     constructor(
@@ -27,29 +25,29 @@ export default class Shortlist {
 
     offer(candidate: Candidate): void {
         const {place} = candidate;
-        const verdict = this.entriesByChain.has(place.chainKey) ? false : judgeByAll(this.filters, candidate);
+        const verdict = this.chains.has(place.chainKey) ? false : judgeByAll(this.filters, candidate);
         if (verdict === false) {
             return;
         }
-        const entry = {candidate, isCertain: verdict === true, fit: mealFit(place, this.search.mealType)};
-        this.entriesByChain.set(place.chainKey, entry);
-        if (entry.isCertain && entry.fit === MealFit.Good) {
+        this.chains.add(place.chainKey);
+        (verdict ? this.certain : this.uncertain).push(candidate);
+        if (verdict && mealFit(place, this.search.mealType) === MealFit.Good) {
             this.unbeatable++;
         }
     }
 
     choose(): Candidate[] {
-        const ratingOf = ({candidate}: Entry): number =>
-            this.search.sort === 'rating' ? (candidate.avgRating ?? 0) : 0;
-        // Sorting is stable, so equals stay nearest first.
-        return [...this.entriesByChain.values()]
-            .sort(
-                (first, second) =>
-                    Number(second.isCertain) - Number(first.isCertain) ||
-                    first.fit - second.fit ||
-                    ratingOf(second) - ratingOf(first),
-            )
-            .slice(0, limits.candidates)
-            .map(({candidate}) => candidate);
+        const fillers = this.certain.length < limits.candidates ? this.bestFirst(this.uncertain) : [];
+        return [...this.bestFirst(this.certain), ...fillers].slice(0, limits.candidates);
+    }
+
+    /** Sorting is stable, so equals stay nearest first. */
+    private bestFirst(candidates: Candidate[]): Candidate[] {
+        const {mealType, sort} = this.search;
+        return sortBy(
+            candidates,
+            ({place}) => mealFit(place, mealType),
+            ({avgRating}) => (sort === 'rating' ? -(avgRating ?? 0) : 0),
+        );
     }
 }

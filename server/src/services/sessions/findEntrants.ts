@@ -1,19 +1,17 @@
 import type {EntityManager} from 'typeorm';
-import type HiddenRestaurant from '../../entities/HiddenRestaurant';
 import type {Entrant} from '../../rules/session/Command';
 
-/** Reads which of the candidates each of these users has hidden by now. */
-export async function findEntrants(
+const SQL = `
+    SELECT "userId", ARRAY(
+        SELECT "restaurantId" FROM hidden_restaurants WHERE "userId" = memberships."userId" AND "restaurantId" = ANY($2)
+    ) AS "hiddenIds"
+    FROM memberships WHERE "groupId" = $1 ORDER BY "joinedAt", "userId"`;
+
+/** A group's members, longest-standing first, each with the candidates that they have hidden by now. */
+export function findEntrants(
     manager: EntityManager,
-    userIds: readonly string[],
+    groupId: string,
     candidateIds: readonly string[],
 ): Promise<Entrant[]> {
-    const hidden = await manager.query<HiddenRestaurant[]>(
-        'SELECT "userId", "restaurantId" FROM hidden_restaurants WHERE "userId" = ANY($1) AND "restaurantId" = ANY($2)',
-        [userIds, candidateIds],
-    );
-    return [...new Set(userIds)].map(userId => ({
-        userId,
-        hiddenIds: hidden.filter(row => row.userId === userId).map(row => row.restaurantId),
-    }));
+    return manager.query(SQL, [groupId, candidateIds]);
 }

@@ -4,7 +4,7 @@ import {notInSession, requireHost} from '../../rules/session/guards';
 import {candidateIdsOf, type SessionState} from '../../rules/session/SessionState';
 import Refusal from '../../utils/Refusal';
 import {transact} from '../../utils/transact';
-import {listMemberIds, lockGroupIfMember} from '../access';
+import {lockGroupIfMember} from '../access';
 import type {Context} from '../Context';
 import {findEntrants} from './findEntrants';
 
@@ -32,10 +32,11 @@ export function askToJoin(context: Context, userId: string, sessionId: string): 
 export function addParticipants(context: Context, hostId: string, sessionId: string, userIds: string[]): Promise<void> {
     return submitAsMember(context, hostId, sessionId, async (manager, state) => {
         requireHost(state, hostId);
-        const memberIds = await listMemberIds(manager, state.groupId);
-        if (!userIds.every(id => memberIds.includes(id))) {
+        const members = await findEntrants(manager, state.groupId, candidateIdsOf(state));
+        const entrants = members.filter(({userId}) => userIds.includes(userId));
+        if (entrants.length < new Set(userIds).size) {
             throw new Refusal('conflict', 'Only members of the group can be added.');
         }
-        return {type: 'add', entrants: await findEntrants(manager, userIds, candidateIdsOf(state))};
+        return {type: 'add', entrants};
     });
 }

@@ -4,7 +4,7 @@ import {toSessionState} from '../../factories/session/stateFromRows';
 import {requireRedealable} from '../../rules/session/lifecycle';
 import Refusal from '../../utils/Refusal';
 import {transact, type Transaction} from '../../utils/transact';
-import {listMemberIds, lockGroup, requireMember} from '../access';
+import {lockGroup} from '../access';
 import type {Context} from '../Context';
 import {dealDeck, type Deck} from '../places/dealDeck';
 import {findActiveSessionId} from './findActiveSessionId';
@@ -53,7 +53,6 @@ export async function startSession(
     {groupId, replaces, ...setup}: RouteInput<'startSession'>,
 ): Promise<Snapshot> {
     const {db, clock, writer} = context;
-    await requireMember(db.manager, groupId, userId);
     const deck = await dealDeck(context, groupId, setup);
     const candidateIds = deck.restaurants.map(({id}) => id);
     const started = await transact(db, async transaction => {
@@ -72,7 +71,7 @@ export async function startSession(
         });
         // This also fills in the columns' defaults.
         await manager.insert(Session, session);
-        const entrants = await findEntrants(manager, await listMemberIds(manager, groupId), candidateIds);
+        const entrants = await findEntrants(manager, groupId, candidateIds);
         return writer.submitWithin(transaction, toSessionState(session), {
             userId,
             command: {type: 'start', candidateIds, entrants},
@@ -96,7 +95,7 @@ export async function editSession(
         const {manager} = transaction;
         await lockGroup(manager, state.groupId, userId);
         await manager.update(Session, sessionId, toStoredSetup(setup, userId, deck));
-        const entrants = await findEntrants(manager, await listMemberIds(manager, state.groupId), candidateIds);
+        const entrants = await findEntrants(manager, state.groupId, candidateIds);
         return writer.submitWithin(transaction, await writer.lock(transaction, sessionId), {
             userId,
             command: {type: 'redeal', candidateIds, entrants, favoritesFirst: setup.favoritesFirst},

@@ -1,5 +1,5 @@
 import type {Command} from '../../rules/session/Command';
-import {candidateIdsOf, participantIdsOf} from '../../rules/session/SessionState';
+import {candidateIdsOf, seatOf} from '../../rules/session/SessionState';
 import type {Context} from '../Context';
 import {findEntrants} from './findEntrants';
 
@@ -15,7 +15,7 @@ export async function steerSession(
 
 export async function drawDecision(context: Context, userId: string, sessionId: string): Promise<void> {
     const state = await context.sessions.read(sessionId);
-    const entrants = await findEntrants(context.db.manager, participantIdsOf(state), candidateIdsOf(state));
-    const hiddenIds = entrants.flatMap(entrant => entrant.hiddenIds);
+    const members = await findEntrants(context.db.manager, state.groupId, candidateIdsOf(state));
+    const hiddenIds = members.filter(({userId}) => seatOf(state, userId)).flatMap(member => member.hiddenIds);
     await steerSession(context, userId, sessionId, {type: 'draw', roll: Math.random(), hiddenIds});
 }
