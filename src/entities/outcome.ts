@@ -25,6 +25,6 @@ export function likesOn({totals}: Snapshot, place: Restaurant): number {
 }
 
 /** A participant can rate the matches of a session that has ended. */
-export function isRatable({session, matches}: Snapshot, place: Restaurant): boolean {
+export function isRatable({session, matches}: Pick<Snapshot, 'session' | 'matches'>, place: Restaurant): boolean {
     return session.status === 'ended' && matches.some(match => match.restaurantId === place.id);
 }

@@ -1,5 +1,5 @@
 import type {Restaurant} from '@noshnod/contract';
-import type {ReactElement} from 'react';
+import {useCallback, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import Footer from '../../components/Footer';
@@ -20,7 +20,8 @@ interface Props {
 }
 
 export default function SessionsMatches({view}: Props): ReactElement {
-    const {id: sessionId, status} = view.session;
+    const {session, matches} = view;
+    const {id: sessionId, status} = session;
     const navigation = useNavigation();
     const decide = useDecide(view);
     const outcome = {
@@ -30,8 +31,15 @@ export default function SessionsMatches({view}: Props): ReactElement {
         countedParticipants: countedParticipants(view).length,
     };
     const isHost = isActiveHost(view);
-    const open = (restaurant: Restaurant): void =>
-        navigation.push('Restaurants/Show', {restaurant, sessionId, canRate: isRatable(view, restaurant)});
+    const open = useCallback(
+        (restaurant: Restaurant) =>
+            navigation.push('Restaurants/Show', {
+                restaurant,
+                sessionId,
+                canRate: isRatable({session, matches}, restaurant),
+            }),
+        [navigation, sessionId, session, matches],
+    );
     return (
         <>
             <ScrollView contentContainerStyle={styles.content}>

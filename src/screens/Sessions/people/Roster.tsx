@@ -1,5 +1,6 @@
 import difference from 'lodash/difference';
-import type {ReactElement} from 'react';
+import {memo, type ReactElement} from 'react';
+import {shallow} from 'zustand/vanilla/shallow';
 import HintBox from '../../../components/HintBox';
 import Inset from '../../../components/Inset';
 import ScrollScreen from '../../../components/ScrollScreen';
@@ -20,7 +21,7 @@ interface Props {
     view: SessionView;
 }
 
-export default function Roster({view}: Props): ReactElement {
+function Roster({view}: Props): ReactElement {
     const {add, drop, countAgain} = useRosterActions(view);
     const showPersonMenu = usePersonMenu();
     const quiet = droppable(view, useNow(5000));
@@ -57,3 +58,8 @@ export default function Roster({view}: Props): ReactElement {
         </ScrollScreen>
     );
 }
+
+const withoutTotals = ({view}: Props): object => ({...view, totals: null, version: null});
+
+// Others' swipes change the totals many times a second, and nothing here shows them.
+export default memo(Roster, (before, after) => shallow(withoutTotals(before), withoutTotals(after)));
