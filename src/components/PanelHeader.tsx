@@ -15,7 +15,7 @@ export default function PanelHeader({title, subtitle, leading, trailing}: Props)
         <View style={styles.header}>
             {leading}
             <View style={styles.words}>
-                <Text variant="heading" numberOfLines={3} style={styles.title}>
+                <Text variant="heading" numberOfLines={3}>
                     {title}
                 </Text>
                 <Text variant="caption" color="muted">
@@ -30,5 +30,4 @@ export default function PanelHeader({title, subtitle, leading, trailing}: Props)
 const styles = StyleSheet.create({
     header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
     words: {flex: 1, gap: 2},
-    title: {textAlign: 'left'},
 });

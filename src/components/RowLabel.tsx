@@ -44,7 +44,6 @@ export default function RowLabel({title, subtitle, badge, icon, leading, isDestr
 const styles = StyleSheet.create({
     icon: {width: spacing.xl, alignItems: 'center'},
     words: {alignItems: 'stretch'},
-    // A name in a right-to-left script stays beside its picture.
-    title: {fontWeight: '500', textAlign: 'left'},
+    title: {fontWeight: '500'},
     badge: {flexDirection: 'row', marginTop: 2},
 });

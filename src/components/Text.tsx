@@ -7,16 +7,31 @@ interface Props extends TextProps {
     variant?: keyof typeof typography;
     color?: ColorName;
     centered?: boolean;
+    /** For a message or a note, which runs in the direction of its own script. */
+    asTyped?: boolean;
 }
 
 export const LARGEST_TEXT_SCALE = 2;
 
-export default function Text({variant = 'body', color = 'text', centered, style, ...rest}: Props): ReactElement {
+export default function Text({
+    variant = 'body',
+    color = 'text',
+    centered,
+    asTyped,
+    style,
+    ...rest
+}: Props): ReactElement {
     const colors = useColors();
     return (
         <NativeText
             maxFontSizeMultiplier={LARGEST_TEXT_SCALE}
-            style={[styles[variant], {color: colors[color]}, centered && styles.centered, style]}
+            style={[
+                styles[variant],
+                {color: colors[color]},
+                !asTyped && styles.leftToRight,
+                centered && styles.centered,
+                style,
+            ]}
             {...rest}
         />
     );
@@ -24,5 +39,7 @@ export default function Text({variant = 'body', color = 'text', centered, style,
 
 const styles = StyleSheet.create({
     ...typography,
+    // Left to itself, a line that starts with a right-to-left name would jump to the right, its words reordered.
+    leftToRight: {textAlign: 'left', writingDirection: 'ltr'},
     centered: {textAlign: 'center'},
 });

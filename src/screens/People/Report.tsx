@@ -42,7 +42,11 @@ export default function PeopleReport({person, message}: Props): ReactElement {
                     title={person.displayName}
                     subtitle="Won't be told that you reported them"
                 />
-                {message && <Text numberOfLines={6}>{message.text}</Text>}
+                {message && (
+                    <Text asTyped numberOfLines={6}>
+                        {message.text}
+                    </Text>
+                )}
             </Panel>
             <Inset>
                 <FormField

@@ -20,7 +20,9 @@ export default function Bubble({text, senderName, look, onPress}: Props): ReactE
             onPress={onPress}
             onLongPress={onPress}
             style={[styles.bubble, styles[look]]}>
-            <Text color={look === 'mine' ? 'onFill' : 'text'}>{text}</Text>
+            <Text asTyped color={look === 'mine' ? 'onFill' : 'text'}>
+                {text}
+            </Text>
         </Touchable>
     );
 }

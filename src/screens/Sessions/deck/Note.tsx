@@ -13,7 +13,7 @@ export default memo(function Note({text}: Props): ReactElement {
     return (
         <View style={styles.note}>
             <Icon name="quote-left" size={12} color="primary" />
-            <Text variant="caption" style={styles.text}>
+            <Text asTyped variant="caption" style={styles.text}>
                 {text}
             </Text>
         </View>
@@ -28,5 +28,5 @@ const styles = StyleSheet.create({
         paddingHorizontal: spacing.lg,
         paddingBottom: spacing.sm,
     },
-    text: {flex: 1},
+    text: {flexShrink: 1},
 });
