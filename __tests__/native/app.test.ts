@@ -67,11 +67,11 @@ test('the app boots to sign-in, shows four tabs once signed in, and opens and ca
     }
     await phone.tap('Create group');
     await phone.reach('Groups/New');
-    await phone.tap('Cancel');
+    await phone.tap(/^Cancel$/i);
     await phone.reach('Home/Show');
 });
 
-test('a card dragged to the right is liked, and in a group of one it matches', async () => {
+test('a card dragged to the right is liked, and in a group of one its match is shown and announced', async () => {
     const {snapshot} = await startSignedIn();
     await phone.tap('Resume');
     await phone.see('1 / 5');
@@ -89,6 +89,31 @@ test('a card dragged to the right is liked, and in a group of one it matches', a
     await phone.see(/It's a match/);
     await phone.tap('Matches');
     await phone.see(snapshot.candidates[0].name);
+
+    await phone.app.device.navigator.openInTab('Home', []);
+    await phone.reach('Home/Show');
+    const announced = require('react-native').AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+    expect(announced.filter(text => text.includes('match!'))).toEqual([`It's a match! ${snapshot.candidates[0].name}`]);
+});
+
+test('a screen reader hears each card, and can like it without a gesture', async () => {
+    const [first, second] = (await startSignedIn()).snapshot.candidates;
+    await phone.tap('Resume');
+    await phone.see('1 / 5');
+    const stack = phone.front().getByLabelText(new RegExp(`^${first.name}\\. `));
+    require('@testing-library/react-native').fireEvent(stack, 'accessibilityAction', {
+        nativeEvent: {actionName: 'like'},
+    });
+    await phone.see(/It's a match/);
+    const {announceForAccessibility} = require('react-native').AccessibilityInfo;
+    expect(announceForAccessibility).toHaveBeenCalledWith(expect.stringContaining(`${second.name}. Restaurant.`));
+});
+
+test("a switch has a label that a phone's screen reader reads", async () => {
+    await startSignedIn();
+    await phone.tap('Settings');
+    await phone.see('Notifications');
+    expect(phone.front().getByRole('switch').props.accessibilityLabel).toBe('Notifications');
 });
 
 test('every screen opens without an error or a warning', async () => {
@@ -115,6 +140,18 @@ test('every screen opens without an error or a warning', async () => {
     await open('History/Group');
     await phone.see(/02134/);
     expect(report).not.toHaveBeenCalled();
+});
+
+test('a screen that crashes is reported, and offers a way back', async () => {
+    await startSignedIn();
+    const {navigator, crashReports} = phone.app.device;
+    const report = jest.spyOn(crashReports, 'report');
+    await navigator.openInTab('Home', [{name: 'Restaurants/Show', params: {}}]);
+    await phone.tap('Go to Home');
+    await phone.reach('Home/Show');
+    expect(report).toHaveBeenCalled();
+    // React logs each error that a boundary catches.
+    complaints = [];
 });
 
 test('an invitation that launches the app waits for sign-in, then opens Join with its code', async () => {

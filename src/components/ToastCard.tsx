@@ -20,15 +20,18 @@ const LOOKS = {
     error: {fill: 'error', icon: 'exclamation-circle', durationMs: 8000},
 } as const;
 
-export default function ToastCard({toast: {id, tone, title, body, destination}}: Props): ReactElement {
+export default function ToastCard({toast: {id, tone, title, body, destination, seenAt}}: Props): ReactElement {
     const {toasts, router} = useApp();
     const {fill, icon, durationMs} = LOOKS[tone];
     const backgroundColor = useColors()[fill];
-    useAnnouncement([title, body].join(' '));
+    useAnnouncement(seenAt ? undefined : [title, body].join(' '));
     useEffect(() => {
-        const timer = setTimeout(() => toasts.dismiss(id), durationMs);
+        if (!seenAt) {
+            return toasts.markSeen(id);
+        }
+        const timer = setTimeout(() => toasts.dismiss(id), seenAt + durationMs - Date.now());
         return () => clearTimeout(timer);
-    }, [toasts, id, durationMs]);
+    }, [toasts, id, seenAt, durationMs]);
 
     const open = (): void => {
         toasts.dismiss(id);

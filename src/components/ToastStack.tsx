@@ -4,7 +4,7 @@ import {SafeAreaView} from 'react-native-safe-area-context';
 import {useIsInFront} from '../hooks/useNavigation';
 import {useObserved} from '../hooks/useObserved';
 import {useApp} from '../hooks/useScreenContext';
-import {spacing} from '../styles/theme';
+import {spacing, TOUCH_TARGET} from '../styles/theme';
 import ToastCard from './ToastCard';
 
 /** Only the screen in front shows toasts, so those that arrive in the background wait for the user's return. */
@@ -35,5 +35,5 @@ const styles = StyleSheet.create({
         pointerEvents: 'box-none',
     },
     // Low enough to leave a session's Deck, Matches and Chat tabs within reach.
-    underPanelTabs: {top: 64},
+    underPanelTabs: {top: TOUCH_TARGET + spacing.sm},
 });

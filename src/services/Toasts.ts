@@ -3,7 +3,7 @@ import type {Toast} from '../entities/Toast';
 
 const MOST_AT_ONCE = 3;
 
-export type ShownToast = Toast & {id: number};
+export type ShownToast = Toast & {id: number; seenAt?: number};
 
 const topicOf = (toast: Toast): string => toast.topic ?? toast.title;
 
@@ -15,6 +15,12 @@ export default class Toasts {
     show(toast: Toast): void {
         const others = this.shown.getState().filter(other => topicOf(other) !== topicOf(toast));
         this.shown.setState([...others, {...toast, id: ++this.lastId}].slice(-MOST_AT_ONCE), true);
+    }
+
+    /** A toast's time runs from here, so that it does not start over on each screen that the user opens. */
+    markSeen(id: number): void {
+        const seenAt = Date.now();
+        this.shown.setState(toasts => toasts.map(toast => (toast.id === id ? {...toast, seenAt} : toast)), true);
     }
 
     dismiss(id: number): void {
