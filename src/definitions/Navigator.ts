@@ -28,6 +28,8 @@ export interface ScreenRegistration {
 
 export interface TopBar {
     title?: string;
+    /** In place of a modal's "Cancel". */
+    cancelLabel?: string;
     /** On the right. With an `icon`, the `label` is for screen readers. */
     button?: {label: string; icon?: BarIcon} | null;
 }

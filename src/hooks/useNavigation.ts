@@ -1,6 +1,7 @@
-import {useEffect, useEffectEvent, useMemo, useSyncExternalStore} from 'react';
+import {useEffect, useEffectEvent, useMemo} from 'react';
 import type {Navigator, TopBar} from '../definitions/Navigator';
 import type {Destination, ScreenName, ScreenParams} from '../definitions/Screens';
+import {useInFront} from './useInFront';
 import {useObserved} from './useObserved';
 import {useScreenContext} from './useScreenContext';
 
@@ -29,20 +30,22 @@ export function useNavigation(): Navigation {
 
 /** Whether the user is looking at the current screen. */
 export function useIsInFront(): boolean {
-    const {app, screenId} = useScreenContext();
-    const {visible} = app.device.navigator;
-    const isVisible = useSyncExternalStore(visible.subscribe, () => visible.getState()?.screenId === screenId);
-    return useObserved(app.device.isForeground) && isVisible;
+    return useObserved(useInFront());
 }
 
-export function useTitle(title: string | undefined): void {
+function useTopBarText(part: 'title' | 'cancelLabel', text: string | undefined): void {
     const {app, screenId} = useScreenContext();
     useEffect(() => {
-        if (title) {
-            app.device.navigator.setTopBar(screenId, {title});
+        if (text) {
+            app.device.navigator.setTopBar(screenId, {[part]: text});
         }
-    }, [app, screenId, title]);
+    }, [app, screenId, part, text]);
 }
+
+export const useTitle = (title: string | undefined): void => useTopBarText('title', title);
+
+/** For a modal whose work is done, where "Cancel" would seem to undo it. */
+export const useCancelLabel = (label: string | undefined): void => useTopBarText('cancelLabel', label);
 
 export function useTopBarButton(button: TopBar['button'], onPress: () => void): void {
     const {app, screenId} = useScreenContext();

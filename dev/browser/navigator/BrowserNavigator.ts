@@ -73,12 +73,8 @@ export default class BrowserNavigator implements Navigator {
         this.layout.setState(({stacks}) => ({stacks: withClosed(stacks, screenId)}));
     }
 
-    setTopBar(screenId: string, {title, button}: TopBar): void {
-        this.bars.setState(({topBars}) => {
-            const current = topBars[screenId];
-            const merged = {title: title ?? current?.title, button: button === undefined ? current?.button : button};
-            return {topBars: {...topBars, [screenId]: merged}};
-        });
+    setTopBar(screenId: string, topBar: TopBar): void {
+        this.bars.setState(({topBars}) => ({topBars: {...topBars, [screenId]: {...topBars[screenId], ...topBar}}}));
     }
 
     setTabBadge(tab: TabName, count: number): void {

@@ -8,7 +8,11 @@ type Props = {navigator: BrowserNavigator; stack: Stack; screen: OpenScreen};
 
 export default function TopBarView({navigator, stack, screen}: Props): ReactElement {
     const {screenId} = screen;
-    const {title = screen.title, button} = useStore(navigator.bars, bars => bars.topBars[screenId]) ?? {};
+    const {
+        title = screen.title,
+        cancelLabel = 'Cancel',
+        button,
+    } = useStore(navigator.bars, bars => bars.topBars[screenId]) ?? {};
     const isFirst = stack.screens[0] === screen;
 
     return (
@@ -19,7 +23,9 @@ export default function TopBarView({navigator, stack, screen}: Props): ReactElem
                         <Icon name="chevron-left" />
                     </button>
                 )}
-                {isFirst && stack.isModal && <button onClick={() => navigator.pressCancel(screenId)}>Cancel</button>}
+                {isFirst && stack.isModal && (
+                    <button onClick={() => navigator.pressCancel(screenId)}>{cancelLabel}</button>
+                )}
             </div>
             {title && <h1>{title}</h1>}
             <div>

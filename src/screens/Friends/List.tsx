@@ -18,7 +18,7 @@ export default function FriendsList(): ReactElement {
     const friendships = useFriends();
     const refreshControl = usePullToRefresh(friendships.refetch);
     const showPersonMenu = usePersonMenu();
-    const search = (): void => navigation.showModal('Friends/Search', {});
+    const search = (): void => navigation.push('Friends/Search', {});
     useTopBarButton({label: 'Find friends', icon: 'user-plus'}, search);
     return (
         <Screen>

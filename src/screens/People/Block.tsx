@@ -7,7 +7,7 @@ import type {ScreenParams} from '../../definitions/Screens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useApiMutation, useApiQuery} from '../../hooks/useApi';
 import {useGroups} from '../../hooks/useGroups';
-import {useNavigation} from '../../hooks/useNavigation';
+import {useCancelLabel} from '../../hooks/useNavigation';
 import PersonHeader from './parts/PersonHeader';
 import SharedGroups from './parts/SharedGroups';
 
@@ -20,7 +20,6 @@ const EFFECTS: Point[] = [
 ];
 
 export default function PeopleBlock({person}: Props): ReactElement {
-    const navigation = useNavigation();
     const isPerson = ({id}: {id: string}): boolean => id === person.id;
     const sharedGroups = useGroups().data?.filter(group => group.members.some(isPerson)) ?? [];
     const isListed = useApiQuery('listBlocks', {}).data?.blocked.some(isPerson);
@@ -28,6 +27,7 @@ export default function PeopleBlock({person}: Props): ReactElement {
     const isBlocked = blocking.isSuccess || isListed;
     const title = isBlocked ? `${person.displayName} is blocked` : `Block ${person.displayName}?`;
     useAnnouncement(title);
+    useCancelLabel(isBlocked ? 'Done' : undefined);
     const question = (
         <>
             <ErrorNotice error={blocking.error} />
@@ -40,7 +40,7 @@ export default function PeopleBlock({person}: Props): ReactElement {
         </>
     );
     return (
-        <ScrollScreen footer={isBlocked ? <Button title="Done" onPress={navigation.close} /> : question}>
+        <ScrollScreen footer={!isBlocked && question}>
             <PersonHeader
                 person={person}
                 title={title}

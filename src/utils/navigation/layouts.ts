@@ -2,7 +2,7 @@ import type {Layout, Options} from 'react-native-navigation';
 import type {Tab} from '../../definitions/Navigator';
 import {barIcons} from './barIcons';
 import type {OpenScreen} from './OpenScreens';
-import {badgeText, CANCEL_BUTTON} from './options';
+import {badgeText, cancelButton} from './options';
 
 function screenLayout({id, destination}: OpenScreen, options: Options = {}): Layout {
     return {component: {id, name: destination.name, passProps: {params: destination.params}, options}};
@@ -23,7 +23,7 @@ export function modalLayout(first: OpenScreen): Layout {
         first,
         // Android's back button then arrives as a button press, and takes the same way as Cancel.
         {hardwareBackButton: {dismissModalOnPress: false}},
-        {topBar: {leftButtons: [{id: CANCEL_BUTTON, text: 'Cancel', allCaps: false}]}},
+        {topBar: {leftButtons: [cancelButton()]}},
     );
 }
 

@@ -33,6 +33,8 @@ export function defaultOptions(colors: Options): Options {
     };
 }
 
+export const cancelButton = (text = 'Cancel'): OptionsTopBarButton => ({id: CANCEL_BUTTON, text, allCaps: false});
+
 function actionButton({label, icon}: NonNullable<TopBar['button']>): OptionsTopBarButton {
     return {
         id: ACTION_BUTTON,
@@ -44,10 +46,11 @@ function actionButton({label, icon}: NonNullable<TopBar['button']>): OptionsTopB
 }
 
 /** What `topBar` leaves out stays as it is. */
-export function topBarOptions({title, button}: TopBar): Options {
+export function topBarOptions({title, cancelLabel, button}: TopBar): Options {
     return {
         topBar: {
             ...(title !== undefined && {title: {text: title}}),
+            ...(cancelLabel !== undefined && {leftButtons: [cancelButton(cancelLabel)]}),
             ...(button !== undefined && {rightButtons: button ? [actionButton(button)] : []}),
         },
     };
