@@ -42,12 +42,18 @@ const newHost: Reporter = (before, after, userId) => {
     };
 };
 
-const ending: Reporter = (before, {session}) =>
-    before.session.status === 'active' && session.status === 'ended'
-        ? {tone: 'info', title: 'The session has ended', body: session.groupName}
-        : null;
+const ending = ({session}: Snapshot): Toast => ({
+    tone: 'info',
+    title: 'The session has ended',
+    body: session.groupName,
+    destination: {name: 'History/Show', params: {sessionId: session.id}},
+});
 
 /** What to tell the user. It compares states instead of reading events, so it also covers what happened offline. */
 export function sessionNews(before: Snapshot, after: Snapshot, userId: string): Toast[] {
-    return [newHost, ownStanding, newMatches, ending].flatMap(report => report(before, after, userId) ?? []);
+    if (after.session.status === 'ended') {
+        // Whatever else a phone missed is stale by now.
+        return before.session.status === 'active' ? [ending(after)] : [];
+    }
+    return [newHost, ownStanding, newMatches].flatMap(report => report(before, after, userId) ?? []);
 }

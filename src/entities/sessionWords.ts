@@ -8,6 +8,10 @@ import {countOf} from './wording';
 
 /** "Ends today at 7:30 PM". A session never has more than a day left. */
 export function describeEnd(endsAt: Session['endsAt'], now: number): string {
+    // An offline phone cannot know whether the others' swipes have kept it going.
+    if (Date.parse(endsAt) <= now) {
+        return 'May have ended';
+    }
     return `Ends ${formatDay(endsAt, now).toLowerCase()} at ${formatTime(endsAt)}`;
 }
 

@@ -1,11 +1,15 @@
 import {useEffect} from 'react';
+import {isSameDay} from '../entities/dates';
 import {useIsInFront, useNavigation} from './useNavigation';
 import {useSession, useSessionActions} from './useSession';
 
 function useHasNews(sessionId: string): boolean {
     const {view} = useSession(sessionId);
     const decision = view?.session.decision;
-    return useIsInFront() && !!decision && decision.decidedAt !== view.seenDecidedAt;
+    // A phone that was away for days should not celebrate a meal that is long over.
+    const endedAt = view?.session.endedAt;
+    const isOver = !!endedAt && !isSameDay(endedAt, new Date().toISOString());
+    return useIsInFront() && !isOver && !!decision && decision.decidedAt !== view.seenDecidedAt;
 }
 
 /** Opens a new or changed decision over the current screen, as soon as the user is looking. */
