@@ -6,7 +6,7 @@ import {radii, spacing, TOUCH_TARGET} from '../styles/theme';
 import Icon, {type IconName} from './Icon';
 import Text from './Text';
 
-interface Props {
+export interface Props {
     title: string;
     onPress(): void;
     /** A screen has one `filled` button, for its main action. */

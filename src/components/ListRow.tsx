@@ -1,7 +1,8 @@
 import {ListItem} from '@rneui/themed';
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {spacing} from '../styles/theme';
+import Button, {type Props as ButtonProps} from './Button';
 import CheckMark from './CheckMark';
 import Icon, {type IconName} from './Icon';
 import RowLabel, {type Props as RowLabelProps} from './RowLabel';
@@ -12,6 +13,8 @@ interface Props extends RowLabelProps {
     detail?: ReactNode;
     /** Controls of their own, in place of the chevron. */
     actions?: ReactNode;
+    /** In place of the chevron, or under the row where it would squeeze the title. */
+    button?: ButtonProps | false;
     /** In place of the chevron, for a row that opens a menu or acts at once. */
     indicator?: IconName | null;
     /** Controls on a line of their own, under the row. */
@@ -22,9 +25,17 @@ interface Props extends RowLabelProps {
     onLongPress?(): void;
 }
 
+// Under this width, at the normal text size, a button beside a name leaves it no room.
+const CRAMPED_WIDTH = 330;
+
 /** A row of a plain list. It spans the screen, and brings its own side margins. */
 export default function ListRow(props: Props): ReactElement {
-    const {detail, actions, below, isChecked, isDestructive, onPress, onLongPress} = props;
+    const {width, fontScale} = useWindowDimensions();
+    const isCramped = width / fontScale < CRAMPED_WIDTH;
+    const button = props.button && <Button compact variant="soft" {...props.button} />;
+    const actions = props.actions || (!isCramped && button);
+    const below = props.below || (isCramped && button);
+    const {detail, isChecked, isDestructive, onPress, onLongPress} = props;
     const {indicator = isDestructive ? null : 'chevron-right'} = props;
     const isCheckbox = isChecked !== undefined;
     const content = (

@@ -1,9 +1,8 @@
 import type {Recap, Restaurant} from '@noshnod/contract';
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {useWindowDimensions} from 'react-native';
 import Button from './Button';
 import Inset from './Inset';
-import PlaceRow from './PlaceRow';
+import MatchRow from './MatchRow';
 import SectionTitle from './SectionTitle';
 
 interface Props {
@@ -17,15 +16,11 @@ interface Props {
 }
 
 const FIRST_NEAR_MATCHES = 8;
-// Under this width, at the normal text size, a button beside a name leaves it no room.
-const CRAMPED_WIDTH = 330;
 
 /** A session's decision, matches and near-matches, with each place listed once. It goes inside a scroll view. */
 export default function MatchList({outcome, whenEmpty, onOpen, onChoose, renderUnderMatch}: Props): ReactElement {
     const {decision, matches, nearMatches, countedParticipants} = outcome;
     const [isExpanded, setIsExpanded] = useState(false);
-    const {width, fontScale} = useWindowDimensions();
-    const isCramped = width / fontScale < CRAMPED_WIDTH;
     const isUndecided = (place: Restaurant): boolean => place.id !== decision?.id;
     const nearPlaces = nearMatches.map(near => near.restaurant).filter(isUndecided);
     const shownNearPlaces = isExpanded ? nearPlaces : nearPlaces.slice(0, FIRST_NEAR_MATCHES);
@@ -33,24 +28,15 @@ export default function MatchList({outcome, whenEmpty, onOpen, onChoose, renderU
 
     const renderRow = (place: Restaurant): ReactElement => {
         const likes = nearMatches.find(near => near.restaurant.id === place.id)?.likes;
-        const goHere = onChoose && isUndecided(place) && (
-            <Button
-                compact
-                variant="soft"
-                title="Go here"
-                label={`Go here: ${place.name}`}
-                onPress={() => onChoose(place)}
-            />
-        );
         const underMatch = matches.some(match => match.id === place.id) && renderUnderMatch?.(place);
         return (
-            <PlaceRow
+            <MatchRow
                 key={place.id}
                 place={place}
                 remark={likes ? `Liked by ${likes} of ${countedParticipants}` : null}
-                onPress={() => onOpen(place)}
-                actions={!isCramped && goHere}
-                below={(isCramped && goHere) || underMatch}
+                onOpen={onOpen}
+                onChoose={isUndecided(place) ? onChoose : undefined}
+                below={underMatch}
             />
         );
     };

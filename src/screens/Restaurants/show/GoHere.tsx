@@ -1,6 +1,5 @@
 import type {Restaurant} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
 import type {SessionView} from '../../../entities/SessionView';
 import {describeSupport} from '../../../entities/sessionWords';
@@ -17,9 +16,7 @@ export default function GoHere({view, place}: Props): ReactElement {
         <ListRow
             icon="heart"
             title={describeSupport(view, place)}
-            actions={
-                <Button compact variant="soft" title="Go here" loading={isPending} onPress={() => choose(place)} />
-            }
+            button={{title: 'Go here', loading: isPending, onPress: () => choose(place)}}
         />
     );
 }

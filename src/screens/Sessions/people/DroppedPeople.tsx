@@ -1,5 +1,4 @@
 import type {ReactElement} from 'react';
-import Button from '../../../components/Button';
 import SectionTitle from '../../../components/SectionTitle';
 import {isActiveHost, namesOf} from '../../../entities/absences';
 import type {SessionView} from '../../../entities/SessionView';
@@ -20,16 +19,12 @@ export default function DroppedPeople({view, onCountAgain}: Props): ReactElement
                     key={participant.userId}
                     view={view}
                     participant={participant}
-                    actions={
-                        isActiveHost(view) && (
-                            <Button
-                                compact
-                                variant="soft"
-                                title="Count again"
-                                label={`Count again: ${namesOf(view, [participant.userId])}`}
-                                onPress={() => onCountAgain(participant.userId)}
-                            />
-                        )
+                    button={
+                        isActiveHost(view) && {
+                            title: 'Count again',
+                            label: `Count again: ${namesOf(view, [participant.userId])}`,
+                            onPress: () => onCountAgain(participant.userId),
+                        }
                     }
                 />
             ))}

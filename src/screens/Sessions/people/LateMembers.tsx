@@ -1,6 +1,5 @@
 import type {ReactElement} from 'react';
 import Avatar from '../../../components/Avatar';
-import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
 import SectionTitle from '../../../components/SectionTitle';
 import {isActiveHost, outsiders} from '../../../entities/absences';
@@ -24,16 +23,12 @@ export default function LateMembers({view, onAdd}: Props): ReactElement {
                     title={person.displayName}
                     subtitle={view.joinRequestIds.includes(person.id) ? 'Asked to join' : 'Not in this session'}
                     leading={<Avatar person={person} />}
-                    actions={
-                        isActiveHost(view) && (
-                            <Button
-                                compact
-                                variant="soft"
-                                title="Add"
-                                label={`Add ${person.displayName}`}
-                                onPress={() => onAdd([person.id])}
-                            />
-                        )
+                    button={
+                        isActiveHost(view) && {
+                            title: 'Add',
+                            label: `Add ${person.displayName}`,
+                            onPress: () => onAdd([person.id]),
+                        }
                     }
                 />
             ))}

@@ -7,7 +7,7 @@ import {STANDING_NAMES} from '../../../entities/absences';
 import {findPerson} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 
-interface Props extends Pick<ComponentProps<typeof ListRow>, 'actions' | 'indicator' | 'isChecked' | 'onPress'> {
+interface Props extends Pick<ComponentProps<typeof ListRow>, 'button' | 'indicator' | 'isChecked' | 'onPress'> {
     view: SessionView;
     participant: Participant;
 }

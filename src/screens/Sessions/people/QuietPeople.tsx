@@ -20,6 +20,7 @@ export default function QuietPeople({view, quiet, onDrop}: Props): ReactElement 
     const [keptIds, setKeptIds] = useState<string[]>([]);
     const chosenIds = quiet.map(({userId}) => userId).filter(userId => !keptIds.includes(userId));
     const isTooMany = chosenIds.length > mostDroppable(view);
+    const whom = chosenIds.length > 1 ? `${chosenIds.length} people` : namesOf(view, chosenIds);
     return (
         <>
             <SectionTitle>No swipe for two minutes or more</SectionTitle>
@@ -39,7 +40,7 @@ export default function QuietPeople({view, quiet, onDrop}: Props): ReactElement 
                     </Text>
                 )}
                 <Button
-                    title={`Go on without ${namesOf(view, chosenIds) || 'them'}`}
+                    title={`Go on without ${whom || 'them'}`}
                     disabled={chosenIds.length === 0 || isTooMany}
                     onPress={() => onDrop(chosenIds)}
                 />

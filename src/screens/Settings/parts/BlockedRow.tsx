@@ -1,7 +1,6 @@
 import type {Person} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import Avatar from '../../../components/Avatar';
-import Button from '../../../components/Button';
 import ListRow from '../../../components/ListRow';
 import {useApiAction} from '../../../hooks/useApi';
 import {useApp} from '../../../hooks/useScreenContext';
@@ -20,16 +19,12 @@ export default function BlockedRow({person}: Props): ReactElement {
         <ListRow
             leading={<Avatar person={person} />}
             title={displayName}
-            actions={
-                <Button
-                    compact
-                    variant="soft"
-                    title="Unblock"
-                    label={`Unblock ${displayName}`}
-                    loading={unblocking.isPending}
-                    onPress={() => unblocking.mutate({userId: id})}
-                />
-            }
+            button={{
+                title: 'Unblock',
+                label: `Unblock ${displayName}`,
+                loading: unblocking.isPending,
+                onPress: () => unblocking.mutate({userId: id}),
+            }}
         />
     );
 }

@@ -1,6 +1,5 @@
 import type {RouteReply} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import Button from '../../../components/Button';
 import PlaceRow from '../../../components/PlaceRow';
 import {useApiAction} from '../../../hooks/useApi';
 import {useApp} from '../../../hooks/useScreenContext';
@@ -20,16 +19,12 @@ export default function HiddenRow({place}: Props): ReactElement {
         <PlaceRow
             place={place}
             remark={street}
-            actions={
-                <Button
-                    compact
-                    variant="soft"
-                    title="Restore"
-                    label={`Restore ${place.name}`}
-                    loading={restoring.isPending}
-                    onPress={() => restoring.mutate({restaurantId: place.id})}
-                />
-            }
+            button={{
+                title: 'Restore',
+                label: `Restore ${place.name}`,
+                loading: restoring.isPending,
+                onPress: () => restoring.mutate({restaurantId: place.id}),
+            }}
         />
     );
 }
