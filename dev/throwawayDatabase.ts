@@ -1,7 +1,13 @@
 import {randomBytes} from 'node:crypto';
-import {administer, databaseName, localDatabaseUrl, siblingUrl} from '../server/src/utils/localDatabase';
+import {
+    administer,
+    createDatabaseIfMissing,
+    databaseName,
+    localDatabaseUrl,
+    siblingUrl,
+} from '../server/src/utils/localDatabase';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
     url: string;
     drop(): Promise<void>;
 }
@@ -10,7 +16,6 @@ export interface ThrowawayDatabase {
 export async function createThrowawayDatabase(templateUrl?: string): Promise<ThrowawayDatabase> {
     const name = `noshnod_test_${randomBytes(6).toString('hex')}`;
     const url = siblingUrl(localDatabaseUrl(), name);
-    const template = templateUrl ? databaseName(templateUrl) : 'template0';
-    await administer(url, admin => admin.query(`CREATE DATABASE ${name} TEMPLATE "${template}" ENCODING 'UTF8'`));
+    await createDatabaseIfMissing(url, templateUrl && databaseName(templateUrl));
     return {url, drop: () => administer(url, admin => admin.query(`DROP DATABASE IF EXISTS ${name} WITH (FORCE)`))};
 }

@@ -2,7 +2,7 @@ import readFiles from '../services/imports/readFiles';
 import storeFindings, {type ImportSummary} from '../services/imports/storeFindings';
 import callerPath from '../utils/callerPath';
 import {openDatabase} from '../utils/database';
-import {createDatabaseIfMissing, localDatabaseUrl} from '../utils/localDatabase';
+import {createDatabaseIfMissing, databaseName, localDatabaseUrl} from '../utils/localDatabase';
 
 const PROGRESS_EVERY_MS = 2000;
 
@@ -38,6 +38,7 @@ export default async function importRestaurants(
 ): Promise<void> {
     const url = localDatabaseUrl();
     if (!process.env.DATABASE_URL) {
+        console.log(`DATABASE_URL is not set, so this goes into the development database, ${databaseName(url)}.`);
         await createDatabaseIfMissing(url);
     }
     const db = await openDatabase(url);

@@ -1,4 +1,5 @@
 import {userInfo} from 'node:os';
+import {escapeIdentifier} from 'pg';
 import {DataSource} from 'typeorm';
 import {connect} from './database';
 
@@ -29,6 +30,15 @@ export async function administer(url: string, work: (admin: DataSource) => Promi
     }
 }
 
-export function createDatabaseIfMissing(url: string): Promise<void> {
-    return administer(url, admin => admin.createQueryRunner().createDatabase(databaseName(url), true));
+/** Names the encoding, because PostgreSQL installed without a locale, as in many containers, defaults to ASCII. */
+export function createDatabaseIfMissing(url: string, template = 'template0'): Promise<void> {
+    const name = databaseName(url);
+    return administer(url, async admin => {
+        const [existing] = await admin.query('SELECT FROM pg_database WHERE datname = $1', [name]);
+        if (!existing) {
+            await admin.query(
+                `CREATE DATABASE ${escapeIdentifier(name)} TEMPLATE ${escapeIdentifier(template)} ENCODING 'UTF8'`,
+            );
+        }
+    });
 }
