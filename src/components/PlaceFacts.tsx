@@ -33,13 +33,13 @@ export default function PlaceFacts({place, plannedAt, isCompact}: Props): ReactE
             <View style={styles.line}>
                 <Icon name="concierge-bell" size={13} />
                 <Text variant="caption" color="muted" style={styles.fact}>
-                    {cuisine ?? UNKNOWN}
+                    {cuisine ?? `Cuisine: ${UNKNOWN}`}
                 </Text>
             </View>
             <View style={styles.line}>
                 <Icon name="clock" size={13} color={statusColor} />
                 <Text variant="caption" color={statusColor} style={styles.fact}>
-                    {status?.text ?? UNKNOWN}
+                    {status?.text ?? `Hours: ${UNKNOWN}`}
                 </Text>
             </View>
             <View style={styles.figures}>

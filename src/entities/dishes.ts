@@ -52,7 +52,7 @@ const DISHES_BY_KIND = {
 } as const satisfies Record<EateryKind, readonly string[]>;
 
 export type Dish = keyof typeof CUISINES_BY_DISH | (typeof DISHES_BY_KIND)[EateryKind][number];
-export type Illustrated = Pick<RestaurantLabel, 'id' | 'kind' | 'cuisine'>;
+export type Illustrated = Pick<RestaurantLabel, 'id' | 'kind' | 'cuisine'> & {name?: string};
 
 function dishesOfCuisine(cuisine: string): Dish[] {
     return Object.entries(CUISINES_BY_DISH)
@@ -66,6 +66,8 @@ export function pickFor<Option>(placeId: string, options: readonly Option[]): Op
     return options[hash % options.length] as Option;
 }
 
-export function dishOf({id, kind, cuisine}: Illustrated): Dish {
-    return pickFor(id, cuisine.map(dishesOfCuisine).find(dishes => dishes.length > 0) ?? DISHES_BY_KIND[kind]);
+export function dishOf({id, name = '', kind, cuisine}: Illustrated): Dish {
+    // Maps list no cuisine for many a place, but "Harbor Sushi" should still not be drawn as fries.
+    const clues = [...cuisine, ...name.toLowerCase().split(' ')];
+    return pickFor(id, clues.map(dishesOfCuisine).find(dishes => dishes.length > 0) ?? DISHES_BY_KIND[kind]);
 }

@@ -76,14 +76,15 @@ describe('words', () => {
 });
 
 describe('illustrations', () => {
-    test('the first cuisine that has a dish decides, and otherwise the kind of place', () => {
+    test('the first cuisine that has a dish decides, then the name, then the kind of place', () => {
+        expect(dishOf({...bare, name: 'Harbor Ramen', kind: 'fast_food'})).toBe('ramen');
         expect(dishOf({...bare, cuisine: ['regional', 'sushi', 'pizza']})).toBe('sushi');
-        expect(dishOf({...bare, kind: 'pub', cuisine: ['constructor']})).toBe('beer');
+        expect(dishOf({...bare, name: 'The Swan', kind: 'pub', cuisine: ['constructor']})).toBe('beer');
     });
 
     test('sixty places with no cuisine still look varied', () => {
         const ids = Array.from({length: 60}, (_, index) => `node/${4000 + index}`);
-        const looks = new Set(ids.map(id => `${dishOf({...bare, id})} ${pickFor(id, placeTints).light}`));
+        const looks = new Set(ids.map(id => `${dishOf({...bare, id, name: 'Anna'})} ${pickFor(id, placeTints).light}`));
         expect(looks.size).toBeGreaterThan(20);
     });
 });
