@@ -88,6 +88,17 @@ describe('deleting an account that has used everything', () => {
     });
 });
 
+test('a deletion is told to the groups that the account has left, if they hold its note or messages', async () => {
+    const {group, members} = await openSession(server, 3, {note: 'A note'});
+    const [host, talker, stayer] = members;
+    await talker.say('A message');
+    for (const leaver of [host, talker]) {
+        await leaver.call('leaveGroup', {groupId: group.id});
+        const news = await newsDuring(server, () => leaver.call('deleteMe'));
+        expect(news.heardBy(stayer)).toContain('group.changed');
+    }
+});
+
 test('nothing that races with a deletion outlasts it', async () => {
     const [ada, ben] = await signUpAll(server, 'Ada', 'Ben');
     const [joined, joining] = [await formGroup(ben, ada), await formGroup(ben)];

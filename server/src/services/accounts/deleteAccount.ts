@@ -1,3 +1,4 @@
+import type {EntityManager} from 'typeorm';
 import Block from '../../entities/Block';
 import Device from '../../entities/Device';
 import Friendship from '../../entities/Friendship';
@@ -16,6 +17,16 @@ import {involving} from '../people/pairs';
 import {eraseRatings} from '../ratings/eraseRatings';
 import {eraseSessionTraces} from '../sessions/eraseSessionTraces';
 import {closeSockets} from './signIns';
+
+/** The groups whose phones may hold this account's messages or notes, whether or not it is still in them. */
+async function listGroupsWrittenIn(manager: EntityManager, userId: string): Promise<string[]> {
+    const sessions = await manager.query<{groupId: string}[]>(
+        `SELECT DISTINCT "groupId" FROM sessions
+         WHERE "authorId" = $1 OR id = ANY(ARRAY(SELECT DISTINCT "sessionId" FROM messages WHERE "senderId" = $1))`,
+        [userId],
+    );
+    return sessions.map(({groupId}) => groupId);
+}
 
 async function erase(context: Context, transaction: Transaction, userId: string): Promise<void> {
     const {manager} = transaction;
@@ -36,14 +47,14 @@ async function erase(context: Context, transaction: Transaction, userId: string)
     await manager.delete(Friendship, involving(userId));
     await withdrawInvitations(context, transaction, {inviteeId: userId});
     await eraseRatings(manager, userId);
-    await eraseSessionTraces(transaction.manager, userId);
+    await eraseSessionTraces(manager, userId);
 }
 
 /** The account's sign-ins are kept, so that its other phones learn of the deletion and clear their data. */
 export function deleteAccount(context: Context, userId: string): Promise<void> {
     return leaveEveryGroup(context, userId, async (transaction, leftGroupIds) => {
         await announceToFriends(context, transaction, userId);
-        for (const groupId of leftGroupIds) {
+        for (const groupId of new Set([...leftGroupIds, ...(await listGroupsWrittenIn(transaction.manager, userId))])) {
             await announceGroupChange(context, transaction, groupId);
         }
         await erase(context, transaction, userId);
