@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {spacing} from '../styles/theme';
 import Text from './Text';
 
@@ -9,9 +9,11 @@ interface Props {
 
 export default function SectionTitle({children}: Props): ReactElement {
     return (
-        <Text role="heading" variant="label" color="muted" style={styles.title}>
-            {children}
-        </Text>
+        <View style={styles.title}>
+            <Text role="heading" variant="label" color="muted">
+                {children}
+            </Text>
+        </View>
     );
 }
 

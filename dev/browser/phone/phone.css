@@ -32,8 +32,8 @@ body {
     }
 }
 
-/* react-native-web marks each outermost Text with dir="auto". Icons keep their size, as they do on a phone. */
-body.large-text :is([dir='auto'], select):not([style*='FontAwesome']) {
+/* react-native-web marks each outermost Text with dir="auto". Icons and initials keep their size, as they do on a phone. */
+body.large-text :is([dir='auto'], select):not([style*='FontAwesome'], [aria-hidden='true'] > *) {
     zoom: 1.35;
 }
 
