@@ -2,7 +2,7 @@ import type {Area} from '@noshnod/contract';
 import type {DataSource} from 'typeorm';
 import AreaName from '../../entities/AreaName';
 import {rankAreas, type AreaHit, type Closeness} from '../../rules/areas/rankAreas';
-import {readAreaText} from '../../rules/areas/readAreaText';
+import {readAreaText, spellOut} from '../../rules/areas/readAreaText';
 import {isWellKnown} from '../../rules/areas/typos';
 import {greatCircleKm} from '../../rules/geometry';
 import type {Context} from '../Context';
@@ -21,6 +21,10 @@ const toAreas = (hits: AreaHit[]): AreaName[] => hits.map(({area}) => area);
 
 async function searchWords(db: DataSource, words: string[]): Promise<AreaName[]> {
     const [named, begun] = await Promise.all([findNamed(db, words), findBegun(db, words)]);
+    const inFull = spellOut(words);
+    if (inFull) {
+        named.push(...(await findNamed(db, inFull)));
+    }
     const misspelled = [...named, ...begun].some(isWellKnown) ? [] : await findMisspelled(db, words);
     const hits = [...toHits(named, 'exact'), ...toHits(begun, 'prefix'), ...toHits(misspelled, 'typo')];
     const likeliest = rankAreas(hits).slice(0, MAX_CONTENDERS);
