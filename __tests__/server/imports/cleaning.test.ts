@@ -91,10 +91,18 @@ test('places closed for good are dropped, and their open successors kept', async
         {'disused:amenity': 'cafe'},
         {end_date: '2999'},
         {name: 'Closed on Sundays'},
-        {opening_hours: '"Temporarily closed"'},
         {amenity: 'bar;restaurant'},
     ];
     const {places, skipped} = await read(mapOf(...[...open, ...closed].map((tags, id) => node(id, tags))));
     expect(places.map(place => place.id)).toEqual(open.map((_, id) => `node/${id}`));
     expect(skipped).toEqual({'closed for good': closed.length});
+});
+
+test('places that never open at present are left out, and those that close on some days are kept', async () => {
+    const closed = ['closed', 'off "until spring"', '"Temporarily closed"', '"Closed for the winter"'];
+    const open = ['Mo off', 'closed Mondays', '"closed for lunch"', 'Mo-Fr 11:00-22:00; Sa off "temporarily closed"'];
+    const nodes = [...open, ...closed].map((hours, id) => node(id, {opening_hours: hours}));
+    const {places, skipped} = await read(mapOf(...nodes, node(20, {name: 'Wren (coming soon)'})));
+    expect(places.map(place => place.openingHours)).toEqual(open);
+    expect(skipped).toEqual({'closed for now': closed.length + 1});
 });

@@ -39,6 +39,14 @@ describe('the sample', () => {
     });
 });
 
+test('a place leaves the decks while it is closed, and returns when it opens again', async () => {
+    await run(mapOf(node(1), node(2)));
+    expect(await run(mapOf(node(1), node(2, {opening_hours: 'closed'})))).toContain('1 closed for now');
+    expect(await liveIds()).toEqual(['node/1']);
+    await run(mapOf(node(2)));
+    expect(await liveIds()).toEqual(['node/1', 'node/2']);
+});
+
 test('a running server serves new places and neighborhoods without a restart', async () => {
     const account = await server.signUp();
     const search = () => account.call('searchRestaurants', {lat: 42.35, lon: -71.13, radiusKm: 1});

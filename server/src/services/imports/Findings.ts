@@ -1,5 +1,6 @@
 import {cleanText} from '../../factories/places/cleanText';
 import {FORMER_AMENITY_KEYS, isClosedForGood} from '../../factories/places/isClosedForGood';
+import {isClosedForNow} from '../../factories/places/isClosedForNow';
 import {kindFromRecord, kindNamed} from '../../factories/places/kindFromRecord';
 import placeFromRecord from '../../factories/places/placeFromRecord';
 import type {Point} from '../../rules/geometry';
@@ -8,7 +9,8 @@ import type {FileRecord, OutsideRecord} from '../../utils/placeFiles/OutsideReco
 import type {TagFilter} from '../../utils/placeFiles/pbf/Block';
 import type {PlaceNode} from '../places/saveNeighborhoods';
 
-export type SkipReason = 'not an eatery' | 'closed for good' | 'without a name' | 'unreadable' | 'duplicate';
+export type SkipReason =
+    'not an eatery' | 'closed for good' | 'closed for now' | 'without a name' | 'unreadable' | 'duplicate';
 
 /** The longest value that OpenStreetMap allows. */
 const MAX_NAME_LENGTH = 255;
@@ -46,7 +48,7 @@ export default class Findings {
 
     /** Returns what is wrong with an eatery that cannot be used. */
     private sort(record: OutsideRecord): string | undefined {
-        const {id, tags, point} = record;
+        const {tags, point} = record;
         const kind = kindFromRecord(record);
         const givenName = tags.name || tags['name:en'] || '';
         // A map separates a tag's values with a semicolon.
@@ -54,10 +56,11 @@ export default class Findings {
         if (isPlaceNode(record) && name && point && isOnEarth(point)) {
             this.addNeighborhood(record, name, point);
         } else if (isClosedForGood(record)) {
-            this.skip('closed for good');
-            this.closedIds.push(...(id ? [id] : []));
+            this.skipClosed(record, 'closed for good');
         } else if (!kind) {
             this.skip('not an eatery');
+        } else if (isClosedForNow(record)) {
+            this.skipClosed(record, 'closed for now');
         } else if (givenName.length > MAX_NAME_LENGTH) {
             return `its name is longer than ${MAX_NAME_LENGTH} characters`;
         } else if (!name) {
@@ -76,6 +79,13 @@ export default class Findings {
             .flatMap(other => cleanText(other) ?? []);
         const nodeId = id ?? `${point.lat},${point.lon}`;
         this.neighborhoods.set(nodeId, {id: nodeId, name, otherNames, kind: tags.place ?? '', ...point});
+    }
+
+    private skipClosed({id}: OutsideRecord, reason: SkipReason): void {
+        this.skip(reason);
+        if (id) {
+            this.closedIds.push(id);
+        }
     }
 
     private skip(reason: SkipReason): void {
