@@ -13,6 +13,8 @@ test.each([
     ['a title and empty rows', '[Draft] Lunch, by name;;\n;;\nRestaurant Name;Y;X\n\n;;\nWren;42.35;-71.13\n;;\n'],
     ['its names under "Restaurant"', 'Restaurant,Lat,Long\nWren,42.35,-71.13\n'],
     ['spare separators', ',name,lat,lon,,\n,Wren,42.35,-71.13\n'],
+    ['a heading wrapped over two lines', 'Name,"Price\n(1-4)",Lat,Lon\r\nWren,2,42.35,-71.13\r\n'],
+    ['an inch mark in its title', 'Best 12" pizzas\nname,lat,lon,size\nWren,42.35,-71.13,12"\n'],
     ['a repeated header', 'name,lat,lon\nWren,42.35,-71.13\nname,lat,lon\n'],
     ['degrees beside meters', 'X,Y,name,Latitude (°),Longitude (°)\n324557,4690833,Wren,42.35° N,71.13° W\n'],
     ['minutes and seconds', `name\tlat\tlon\nWren\t42°21'00"N\t71°07′48″W\n`],
@@ -77,6 +79,34 @@ test('a category may be a kind of eatery, a cuisine or blank', async () => {
         ['restaurant'],
     ]);
     expect(skipped).toEqual({'not an eatery': 2});
+});
+
+test('a category may name its venue, as in "Pizza Place"', async () => {
+    const categories = ['Pizza Place', 'Burger Joint', 'Ice Cream Shop', 'Irish Pub', 'Takeaway', 'multipolygon'];
+    const rows = [...categories, 'Gift Shop'].map(type => `Wren,42,-71,${type}`);
+    const {places, skipped} = await readTable('name,lat,lon,Type', ...rows);
+    expect(places.map(({kind, cuisine}) => [kind, ...cuisine])).toEqual([
+        ['restaurant', 'pizza'],
+        ['restaurant', 'burger'],
+        ['ice_cream'],
+        ['pub'],
+        ['restaurant'],
+        ['restaurant'],
+    ]);
+    expect(skipped).toEqual({'not an eatery': 1});
+});
+
+test('whole numbers that pandas wrote as fractions are read as they were, and a name is left alone', async () => {
+    const {places} = await readTable(
+        'name,lat,lon,phone,house_number,street,zip',
+        '2.0,42.35,-71.13,6175550101.0,3.0,Alder Street,2134.0',
+    );
+    expect(places).toMatchObject([{name: '2.0', phone: '+1 617 555 0101', address: '3 Alder Street, 02134'}]);
+});
+
+test.each(['website:menu', 'menu:url', 'contact:menu'])('a table may have a menu under the map’s %s', async key => {
+    const {places} = await readTable(`name,lat,lon,${key}`, 'Wren,42,-71,example.com/menu');
+    expect(places).toMatchObject([{menuUrl: 'https://example.com/menu'}]);
 });
 
 test("two lists' own row numbers never collide", async () => {

@@ -64,7 +64,7 @@ export const SYNONYMS: Record<string, string[]> = {
     pastry: ['pastries', 'patisserie'],
     persian: ['iranian'],
     pizza: ['pizzas', 'pizzeria', 'italian_pizza'],
-    pub: ['gastropub', 'gastropubs'],
+    pub: ['gastropub', 'gastropubs', 'brewpub', 'irish_pub'],
     salad: ['salads'],
     salvadoran: ['salvadorian', 'salvadorean'],
     sandwich: ['sandwiches', 'sandwich_shop', 'sub', 'subs'],

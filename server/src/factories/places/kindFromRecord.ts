@@ -1,6 +1,7 @@
 import type {EateryKind} from '@noshnod/contract';
-import {foldCuisine, isKnownCuisine} from '../../rules/cuisines';
+import {isKnownCuisine} from '../../rules/cuisines';
 import type {OutsideRecord} from '../../utils/placeFiles/OutsideRecord';
+import {foldCategories} from './foldCategories';
 
 // By folded name, and "café" folds to coffee_shop.
 const KINDS = new Map<string, EateryKind>([
@@ -11,15 +12,14 @@ const KINDS = new Map<string, EateryKind>([
     ['pub', 'pub'],
     ['ice_cream', 'ice_cream'],
 ]);
-const SOUNDS_LIKE_A_RESTAURANT = /\b(restaurants?|dining|bistro|brasserie|buffet|casual|eatery|grill|food truck)\b/i;
-
-const foldList = (text: string): string[] => text.split(/[;,/]/).map(foldCuisine);
+const SOUNDS_LIKE_A_RESTAURANT =
+    /\b(restaurants?|dining|bistro|brasserie|buffet|cafeteria|casual|eatery|grill|food truck|take.?(away|out)|trattoria)\b/i;
 
 /** The first kind of eatery in a value such as `cafe`, `bar;restaurant` or `Fast Food`. */
 export function kindNamed(text = ''): EateryKind | undefined {
     return (
         KINDS.get(text) ??
-        foldList(text)
+        foldCategories(text)
             .map(id => KINDS.get(id))
             .find(Boolean)
     );
@@ -31,6 +31,7 @@ export function kindFromRecord({tags, listing}: OutsideRecord): EateryKind | und
     if (category === undefined) {
         return kindNamed(tags.amenity);
     }
-    const servesFood = !category || SOUNDS_LIKE_A_RESTAURANT.test(category) || foldList(category).some(isKnownCuisine);
+    const servesFood =
+        !category || SOUNDS_LIKE_A_RESTAURANT.test(category) || foldCategories(category).some(isKnownCuisine);
     return kindNamed(category) ?? (servesFood ? 'restaurant' : undefined);
 }

@@ -10,6 +10,7 @@ import addressFromTags from './addressFromTags';
 import {cleanText} from './cleanText';
 import cuisinesFromText from './cuisinesFromText';
 import dietsFromTags from './dietsFromTags';
+import {foldCategories} from './foldCategories';
 import linkFromTags from './linkFromTags';
 import phoneFromTags from './phoneFromTags';
 import statedDetails from './statedDetails';
@@ -39,7 +40,7 @@ function readPriceLevel(text = ''): number | null {
 function readCuisine({tags, listing}: OutsideRecord, kind: EateryKind): string[] {
     return tags.cuisine || kind !== 'restaurant'
         ? cuisinesFromText(tags.cuisine)
-        : cuisinesFromText(listing?.category).filter(isKnownCuisine);
+        : [...new Set(foldCategories(listing?.category))].filter(isKnownCuisine);
 }
 
 export default function placeFromRecord(record: OutsideRecord, essentials: Essentials): FoundPlace {

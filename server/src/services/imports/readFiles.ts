@@ -14,7 +14,9 @@ async function readInto(findings: Findings, file: string, onProgress: OnProgress
         filter: WANTED_TAGS,
         onProgress: fraction => onProgress(fileName, fraction),
     });
-    records.forEach(record => findings.add(record, fileName));
+    for (const record of records) {
+        findings.add(record, fileName);
+    }
     if (findings.places.length === before.places) {
         const problem = findings.problems[before.problems];
         throw new UnusableFile(

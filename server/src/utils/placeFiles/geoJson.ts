@@ -44,9 +44,12 @@ export function readFeature(item: unknown, index: number): Row | UnreadableRecor
     };
 }
 
-export async function recordsFromFeatures(features: (Row | UnreadableRecord)[], crs: unknown): Promise<FileRecord[]> {
+export async function recordsFromFeatures(
+    features: (Row | UnreadableRecord)[],
+    crs: unknown,
+): Promise<Iterable<FileRecord>> {
     const toDegrees = await projectionOf(crs);
-    return recordsFromRows(
+    return recordsFromRows(() =>
         features.map(row => ('point' in row && row.point ? {...row, point: toDegrees(row.point)} : row)),
     );
 }

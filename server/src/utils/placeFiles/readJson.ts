@@ -5,7 +5,7 @@ import {readElement, recordsFromElements} from './overpass';
 import UnusableFile from './UnusableFile';
 
 /** Overpass JSON and GeoJSON. Items are parsed one at a time, so that a large file is never in memory whole. */
-export default async function readJson(text: AsyncIterable<string>): Promise<FileRecord[]> {
+export default async function readJson(text: AsyncIterable<string>): Promise<Iterable<FileRecord>> {
     const elements: ReturnType<typeof readElement>[] = [];
     const features: ReturnType<typeof readFeature>[] = [];
     const root: Record<string, unknown> = {};

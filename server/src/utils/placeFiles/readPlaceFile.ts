@@ -10,7 +10,7 @@ import UnusableFile from './UnusableFile';
 const MAX_TABLE_MEGABYTES = 500;
 
 /** Goes by what a file holds, since downloads come with names like `interpreter` and `export.json`. */
-async function readRecords(file: FileHandle, options: PbfOptions): Promise<FileRecord[]> {
+async function readRecords(file: FileHandle, options: PbfOptions): Promise<Iterable<FileRecord>> {
     const stats = await file.stat();
     if (!stats.isFile()) {
         throw new UnusableFile('is not a file. For a folder, name the files in it.');
@@ -36,7 +36,7 @@ async function readRecords(file: FileHandle, options: PbfOptions): Promise<FileR
     return readTable(await text(readText(file)));
 }
 
-export default async function readPlaceFile(path: string, options: PbfOptions): Promise<FileRecord[]> {
+export default async function readPlaceFile(path: string, options: PbfOptions): Promise<Iterable<FileRecord>> {
     const file = await open(path).catch(({code}: NodeJS.ErrnoException) => {
         throw new UnusableFile(
             `${code === 'ENOENT' ? 'does not exist' : `cannot be opened (${code})`}. Check its path.`,

@@ -1,3 +1,5 @@
+import memoize from 'lodash/memoize';
+
 /** The map's own keys that matter here. A column may spell one in any way: `addr:street`, `ADDR_STREET`. */
 const MAP_KEYS = `
     name:en brand disused abandoned end_date disused:amenity abandoned:amenity was:amenity addr:place
@@ -26,7 +28,7 @@ const OTHER_NAMES: Record<string, string> = {
     status: 'business_status',
     phone: 'phone_number telephone tel',
     website: 'web homepage website_url',
-    'website:menu': 'menu_url menu_link menu',
+    'website:menu': 'menu_url contact:menu menu_link menu',
     opening_hours: 'opening_ho hours open_hours opening_times',
     'addr:full': 'address full_address street_address',
     'addr:housenumber': 'addr_house addr_housen house_number',
@@ -41,7 +43,7 @@ const OTHER_NAMES: Record<string, string> = {
     'diet:gluten_free': 'diet_glute gluten_free',
 };
 
-export interface Column {
+interface Column {
     key: string;
     /** Of two columns with one key, the lower rank is believed. */
     rank: number;
@@ -55,6 +57,4 @@ const columnByName = new Map<string, Column>(
     ),
 );
 
-export function columnNamed(heading: string): Column | undefined {
-    return columnByName.get(fold(heading));
-}
+export const columnNamed = memoize((heading: string) => columnByName.get(fold(heading)));

@@ -1,9 +1,11 @@
 import Papa from 'papaparse';
 import UnusableFile from '../UnusableFile';
 import {columnNamed} from './columnNames';
+import {linesOfRow} from './rowLines';
 
 export interface Header {
     lineIndex: number;
+    lineCount: number;
     delimiter: string;
     headings: string[];
 }
@@ -16,15 +18,15 @@ const has = ({headings}: Header, key: string): boolean => headings.some(heading 
 const hasPosition = (header: Header): boolean =>
     (has(header, 'lat') && has(header, 'lon')) || has(header, 'lat_lon') || has(header, 'wkt');
 
-/** The first line that, split by some separator, names the columns we need. Titles and a `sep=` line may precede it. */
+/** The first row that, split by some separator, names the columns we need. Titles and a `sep=` line may precede it. */
 export default function findHeader(lines: string[]): Header {
-    const candidates = lines.slice(0, MAX_LINES_ABOVE).flatMap((line, lineIndex) =>
-        DELIMITERS.map(delimiter => ({
-            lineIndex,
-            delimiter,
-            headings: Papa.parse<string[]>(line, {delimiter}).data[0] ?? [],
-        })),
-    );
+    const candidates = lines.slice(0, MAX_LINES_ABOVE).flatMap((_, lineIndex) => {
+        const own = linesOfRow(lines, lineIndex);
+        return DELIMITERS.map(delimiter => {
+            const headings = Papa.parse<string[]>(own.join('\n'), {delimiter, newline: '\n'}).data[0] ?? [];
+            return {lineIndex, lineCount: headings.join().split('\n').length, delimiter, headings};
+        });
+    });
     const withName = candidates.filter(candidate => has(candidate, 'name') || has(candidate, 'title'));
     const header = withName.find(hasPosition);
     if (header) {

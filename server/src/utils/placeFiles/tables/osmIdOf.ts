@@ -12,8 +12,7 @@ function typeOfShape(columns: Tags): string | undefined {
 
 /** A row's id on the map, such as `node/123`, from any of the ways in which export tools write it. */
 export default function osmIdOf(columns: Tags, isMap: boolean): string | undefined {
-    // pandas writes a column of whole numbers that has gaps as 123.0.
-    const ids = [columns.osm_id, columns.id, columns.feature_id].map(id => id?.toLowerCase().replace(/\.0+$/, ''));
+    const ids = [columns.osm_id, columns.id, columns.feature_id].map(id => id?.toLowerCase());
     const find = (pattern: RegExp): string[] => ids.map(id => id?.match(pattern)).find(Boolean) ?? [];
 
     const [inFull] = find(/\b(node|way|relation)\/\d{1,16}$/);

@@ -5,6 +5,8 @@ type Cell = [heading: string, value: unknown];
 
 // How spreadsheets, pandas, R and databases write a missing value.
 const MISSING = /^(#?N\/A|n\/a|NA|NULL|null|None|NaN|nan|\\N|[-–—?]+)$/;
+// pandas writes a column of whole numbers that has gaps, such as ids, ZIP codes or phones, as 123.0.
+const WHOLE_NUMBER = /^(\d+)\.0+$/;
 const HSTORE_PAIR = /"((?:[^"\\]|\\.)*)"=>"((?:[^"\\]|\\.)*)"/gs;
 
 /** ogr2ogr and other converters pack the tags that have no column of their own into one. */
@@ -33,8 +35,9 @@ export default function readColumns(cells: Cell[]): Tags {
     for (const [heading, value] of cells.flatMap(unpack)) {
         const column = columnNamed(heading);
         if (column && column.rank < (ranks.get(column.key) ?? Infinity)) {
-            columns[column.key] = textOf(value);
-            ranks.set(column.key, columns[column.key] ? column.rank : Infinity);
+            const text = textOf(value);
+            columns[column.key] = column.key === 'name' ? text : text.replace(WHOLE_NUMBER, '$1');
+            ranks.set(column.key, text ? column.rank : Infinity);
         }
     }
     return columns;

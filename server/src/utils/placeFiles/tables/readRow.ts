@@ -1,9 +1,8 @@
 import Papa from 'papaparse';
 import type {Header} from './findHeader';
+import {leavesQuoteOpen, linesOfRow} from './rowLines';
 
 type Reading = {cells: string[]; lineCount: number} | {problem: string; isUnfinished: boolean};
-
-const MAX_LINES_PER_ROW = 100;
 
 function split(text: string, delimiter: string): string[] | undefined {
     const {data, errors} = Papa.parse<string[]>(text, {delimiter, newline: '\n'});
@@ -15,13 +14,10 @@ function fits(cells: string[], {headings}: Header): boolean {
     return [...cells.slice(headings.length), ...headings.slice(cells.length)].every(extra => !extra.trim());
 }
 
-const leavesQuoteOpen = (line: string): boolean => line.split('"').length % 2 === 0;
-
-/** A row whose quoted cells hold line breaks. */
 function readLongRow(lines: string[], start: number, header: Header): Reading | undefined {
-    const lineCount = lines.slice(start + 1, start + MAX_LINES_PER_ROW).findIndex(leavesQuoteOpen) + 2;
-    const cells = split(lines.slice(start, start + lineCount).join('\n'), header.delimiter);
-    return cells && fits(cells, header) ? {cells, lineCount} : undefined;
+    const own = linesOfRow(lines, start);
+    const cells = split(own.join('\n'), header.delimiter);
+    return cells && fits(cells, header) ? {cells, lineCount: own.length} : undefined;
 }
 
 /** Rows are parsed one at a time: given the whole file, a parser lets one stray quote swallow the rows after it. */

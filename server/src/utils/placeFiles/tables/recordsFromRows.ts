@@ -1,5 +1,5 @@
 import type {Point} from '../../../rules/geometry';
-import type {FileRecord, Tags, UnreadableRecord} from '../OutsideRecord';
+import type {FileRecord, OutsideRecord, Tags, UnreadableRecord} from '../OutsideRecord';
 import osmIdOf from './osmIdOf';
 import pointOf from './pointOf';
 
@@ -10,31 +10,42 @@ export interface Row {
     point?: Point;
 }
 
-const OTHER_FEATURES = ['shop', 'leisure', 'tourism', 'highway', 'railway', 'natural', 'landuse', 'boundary'];
+type Rows = Iterable<Row | UnreadableRecord>;
 
-const comesFromMap = ({columns}: Row): boolean => 'amenity' in columns || OTHER_FEATURES.some(key => columns[key]);
+const OTHER_FEATURES = ['shop', 'leisure', 'tourism', 'highway', 'railway', 'natural', 'landuse', 'boundary'];
+/** What export tools write under "type", where someone's own list has a category. */
+const SHAPE = /^(node|way|relation|point|(multi)?polygon)$/i;
 
 /** A file is either drawn from the map, whose tags say what each row is, or is someone's own list of places to eat. */
-export default function recordsFromRows(rows: (Row | UnreadableRecord)[]): FileRecord[] {
-    const isMap = rows.some(row => 'columns' in row && comesFromMap(row));
-    return rows.map(row => {
-        if ('problem' in row) {
-            return row;
+function comeFromMap(rows: Rows): boolean {
+    for (const row of rows) {
+        if ('columns' in row && ('amenity' in row.columns || OTHER_FEATURES.some(key => row.columns[key]))) {
+            return true;
         }
-        const {label, columns} = row;
-        if (!isMap) {
-            columns.name ||= columns.title;
-        }
-        return {
-            label,
-            id: osmIdOf(columns, isMap),
-            point: row.point ?? pointOf(columns),
-            tags: columns,
-            listing: {
-                category: isMap ? undefined : (columns.category ?? '').replace(/^(node|way|relation)$/, ''),
-                price: columns.price,
-                status: columns.status,
-            },
-        };
-    });
+    }
+    return false;
+}
+
+function toRecord({label, columns, point}: Row, isMap: boolean): OutsideRecord {
+    if (!isMap) {
+        columns.name ||= columns.title;
+    }
+    return {
+        label,
+        id: osmIdOf(columns, isMap),
+        point: point ?? pointOf(columns),
+        tags: columns,
+        listing: {
+            category: isMap ? undefined : (columns.category ?? '').replace(SHAPE, ''),
+            price: columns.price,
+            status: columns.status,
+        },
+    };
+}
+
+export default function* recordsFromRows(readRows: () => Rows): Generator<FileRecord> {
+    const isMap = comeFromMap(readRows());
+    for (const row of readRows()) {
+        yield 'problem' in row ? row : toRecord(row, isMap);
+    }
 }
