@@ -1,7 +1,7 @@
 import type {Restaurant} from './restaurants';
 import type {Sort} from './setup';
 
-export type Sortable = Pick<Restaurant, 'id' | 'name' | 'avgRating' | 'distanceKm'>;
+type Sortable = Pick<Restaurant, 'id' | 'name' | 'avgRating' | 'distanceKm'>;
 type Comparison = (first: Sortable, second: Sortable) => number;
 
 const names = new Intl.Collator('en', {sensitivity: 'base'});

@@ -8,7 +8,7 @@ export const eateryKindSchema = z.enum(['restaurant', 'cafe', 'fast_food', 'food
 export type EateryKind = z.infer<typeof eateryKindSchema>;
 
 export const priceLevelSchema = z.int().min(1).max(4);
-export const starsSchema = z.int().min(1).max(5);
+const starsSchema = z.int().min(1).max(5);
 
 /**
  * When a place is open between `from`, today's midnight in its time zone, and `until`, eight days later. Times are

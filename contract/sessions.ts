@@ -18,7 +18,6 @@ export const swipeSchema = z.object({
 export type Swipe = z.infer<typeof swipeSchema>;
 
 export const matchSchema = z.object({restaurantId: restaurantIdSchema, matchedAt: instantSchema});
-export type Match = z.infer<typeof matchSchema>;
 
 /** Swipes on one card by the participants who count. `passes` is sent only when favorites come first. */
 export const totalSchema = z.object({

@@ -4,7 +4,7 @@ import type {AddressInfo} from 'node:net';
 import EchoSocketServer from './EchoSocketServer';
 import MemoryApi from './MemoryApi';
 
-export interface StandIns {
+interface StandIns {
     url: string;
     api: MemoryApi;
     realtime: EchoSocketServer;

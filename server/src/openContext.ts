@@ -26,7 +26,7 @@ export interface ContextOptions {
     logDestination?: DestinationStream;
 }
 
-export interface OpenContext {
+interface OpenContext {
     context: Context;
     switchboard: Switchboard;
     peers: Peers;

@@ -18,7 +18,7 @@ export interface ServerOptions extends ContextOptions {
     surround?(api: RequestListener, context: Context): RequestListener;
 }
 
-export interface RunningServer {
+interface RunningServer {
     port: number;
     context: Context;
     sockets: Sockets;

@@ -1,7 +1,8 @@
 import type {PoolConfig} from 'pg';
-import {DataSource, type EntityManager} from 'typeorm';
+import {DataSource} from 'typeorm';
 import {entities} from '../entities';
 import {migrations} from '../migrations';
+import {exclusively} from './exclusively';
 import OperatorError from './OperatorError';
 
 export function describeDatabase(url: string, pool?: PoolConfig): DataSource {
@@ -29,18 +30,6 @@ export async function connect(db: DataSource, url: string): Promise<DataSource> 
             `Cannot use PostgreSQL at ${new URL(url).host} (${message || code}): start it, or set DATABASE_URL to its address.`,
         );
     }
-}
-
-/** Runs `work` while no other process runs work of the same name on this database. */
-export async function exclusively<Result>(
-    db: DataSource,
-    name: string,
-    work: (holder: EntityManager) => Promise<Result>,
-): Promise<Result> {
-    return db.transaction(async holder => {
-        await holder.query('SELECT pg_advisory_xact_lock(hashtext($1))', [name]);
-        return work(holder);
-    });
 }
 
 /** In any other encoding, PostgreSQL would miscount or refuse the names and messages that people type. */

@@ -5,7 +5,7 @@ import type {Point} from '../../rules/geometry';
 import type {FoundPlace} from '../../rules/imports/Place';
 import {chainKeyOf, nameKey} from '../../rules/imports/placeNames';
 import type {OutsideRecord} from '../../utils/placeFiles/OutsideRecord';
-import {regionAt} from '../../utils/regions';
+import {countryCodeAt} from '../../utils/regions';
 import addressFromTags from './addressFromTags';
 import {cleanText} from './cleanText';
 import cuisinesFromText from './cuisinesFromText';
@@ -46,7 +46,7 @@ function readCuisine({tags, listing}: OutsideRecord, kind: EateryKind): string[]
 export default function placeFromRecord(record: OutsideRecord, essentials: Essentials): FoundPlace {
     const {tags} = record;
     const {name, kind, point} = essentials;
-    const {countryCode} = regionAt(point.lat, point.lon);
+    const countryCode = countryCodeAt(point);
     const cuisine = readCuisine(record, kind);
     return {
         id: record.id ?? inventId(essentials),

@@ -1,5 +1,6 @@
+import minBy from 'lodash/minBy';
 import type AreaName from '../../entities/AreaName';
-import {regionAt} from '../../utils/regions';
+import {countryCodeAt} from '../../utils/regions';
 import {greatCircleKm, type Point} from '../geometry';
 
 type Settlement = Pick<AreaName, 'lat' | 'lon' | 'population' | 'stateId'>;
@@ -11,12 +12,10 @@ const SMALLEST_POPULATION = 500;
  * though never into another country.
  */
 export function pickTown<Town extends Settlement>(point: Point, nearby: readonly Town[]): Town | undefined {
-    const {countryCode} = regionAt(point.lat, point.lon);
+    const countryCode = countryCodeAt(point);
     const domestic = nearby.filter(({stateId}) => stateId.startsWith(`${countryCode}.`));
-    return (domestic.length > 0 ? domestic : nearby)
-        .map(town => ({
-            town,
-            remoteness: greatCircleKm(point, town) / Math.cbrt(Math.max(town.population, SMALLEST_POPULATION)),
-        }))
-        .sort((first, second) => first.remoteness - second.remoteness)[0]?.town;
+    return minBy(
+        domestic.length > 0 ? domestic : nearby,
+        town => greatCircleKm(point, town) / Math.cbrt(Math.max(town.population, SMALLEST_POPULATION)),
+    );
 }

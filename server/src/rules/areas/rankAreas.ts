@@ -1,3 +1,5 @@
+import orderBy from 'lodash/orderBy';
+import uniqBy from 'lodash/uniqBy';
 import type AreaName from '../../entities/AreaName';
 
 export type Closeness = 'exact' | 'prefix' | 'typo';
@@ -28,7 +30,6 @@ function sizeOf({population}: AreaName, isCovered: boolean): number {
 export function rankAreas(hits: readonly AreaHit[], coveredLabels: readonly string[] = []): AreaHit[] {
     const weigh = ({area, closeness}: AreaHit): number =>
         sizeOf(area, coveredLabels.includes(area.label)) * WEIGHTS[closeness][area.isAlias ? 'alias' : 'own'];
-    return hits
-        .toSorted((first, second) => weigh(second) - weigh(first) || (first.area.label < second.area.label ? -1 : 1))
-        .filter((hit, _, ranked) => hit === ranked.find(({area}) => area.label === hit.area.label));
+    const labelOf = ({area}: AreaHit): string => area.label;
+    return uniqBy(orderBy(hits, [weigh, labelOf], ['desc', 'asc']), labelOf);
 }

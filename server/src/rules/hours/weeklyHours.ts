@@ -1,7 +1,7 @@
 import type {Schedule} from '@noshnod/contract';
 import {LRUCache} from 'lru-cache';
 import type Restaurant from '../../entities/Restaurant';
-import {regionAt, territoryNameAt} from '../../utils/regions';
+import {countryCodeAt, territoryNameAt} from '../../utils/regions';
 import {timeZoneAt} from '../../utils/timeZoneAt';
 import {isWithin} from './intervals';
 import LocalWeek from './LocalWeek';
@@ -34,8 +34,8 @@ function weekAt(place: Place, now: number): LocalWeek {
 function readText(text: string, place: Place, now: number): Reading {
     const week = weekAt(place, now);
     const locality = {
-        ...regionAt(place.lat, place.lon),
-        territory: territoryNameAt(place.lat, place.lon),
+        countryCode: countryCodeAt(place),
+        territory: territoryNameAt(place),
         // Whole degrees put the sun within minutes, and let a city share its readings.
         lat: Math.round(place.lat),
         lon: Math.round(place.lon - week.offsetMinutes / MINUTES_PER_DEGREE),

@@ -5,7 +5,7 @@ import linkChains from './linkChains';
 import {PLACE_FIELDS, type FoundPlace, type Place, type StoredPlace} from './Place';
 import TwinIndex from './TwinIndex';
 
-export interface ImportPlan {
+interface ImportPlan {
     added: Place[];
     updated: Place[];
     unchanged: Place[];

@@ -1,7 +1,7 @@
 import {lastSetupSchema, type Group, type LastSetup} from '@noshnod/contract';
 import type {EntityManager} from 'typeorm';
 import Session from '../../entities/Session';
-import {centerOf} from '../../rules/candidates/centerOf';
+import {publicCenterOf} from './publicCenterOf';
 import {summarizeSessions} from './summarizeSessions';
 
 type Latest = Pick<Group, 'latestSession' | 'lastSetup'>;
@@ -12,7 +12,7 @@ const NEWEST_OF_EACH_GROUP = `ARRAY(
 )`;
 
 function toLastSetup(session: Session): LastSetup {
-    const center = session.areaKind === 'location' ? undefined : centerOf(session);
+    const center = publicCenterOf(session);
     const area = center ? {label: session.areaLabel, ...center} : null;
     // The schema drops every field that it does not name.
     return lastSetupSchema.parse({...session, area});

@@ -3,8 +3,8 @@ import type {EntityManager} from 'typeorm';
 import type Restaurant from '../../entities/Restaurant';
 import type Session from '../../entities/Session';
 import {toRestaurantLabel} from '../../factories/restaurantReply';
-import {centerOf} from '../../rules/candidates/centerOf';
 import {sortFrom} from '../../rules/candidates/ordering';
+import {publicCenterOf} from './publicCenterOf';
 
 interface Outcome {
     sessionId: string;
@@ -28,8 +28,8 @@ const SELECT_OUTCOMES = `
     FROM sessions WHERE id = ANY($1)`;
 
 function toSummary(session: Session, {groupName, participantIds, matches, decision}: Outcome): SessionSummary {
-    // Members outside the session read this too, and an order by distance would point them to the host's location.
-    const center = session.areaKind === 'location' ? undefined : centerOf(session);
+    // Even an order by distance would give a private center away.
+    const center = publicCenterOf(session);
     return {
         id: session.id,
         groupId: session.groupId,

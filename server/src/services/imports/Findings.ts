@@ -3,18 +3,17 @@ import {FORMER_AMENITY_KEYS, isClosedForGood} from '../../factories/places/isClo
 import {isClosedForNow} from '../../factories/places/isClosedForNow';
 import {kindFromRecord, kindNamed} from '../../factories/places/kindFromRecord';
 import placeFromRecord from '../../factories/places/placeFromRecord';
+import {AREA_KINDS, isPlaceNode, placeNodeFromRecord, type PlaceNode} from '../../factories/places/placeNodeFromRecord';
 import type {Point} from '../../rules/geometry';
 import type {FoundPlace} from '../../rules/imports/Place';
 import type {FileRecord, OutsideRecord} from '../../utils/placeFiles/OutsideRecord';
 import type {TagFilter} from '../../utils/placeFiles/pbf/Block';
-import type {PlaceNode} from '../places/saveNeighborhoods';
 
 export type SkipReason =
     'not an eatery' | 'closed for good' | 'closed for now' | 'without a name' | 'unreadable' | 'duplicate';
 
 /** The longest value that OpenStreetMap allows. */
 const MAX_NAME_LENGTH = 255;
-const AREA_KINDS = new Set(['city', 'town', 'village', 'hamlet', 'borough', 'suburb', 'quarter', 'neighbourhood']);
 
 /** Lets a reader pass over whatever `Findings` would have no use for. */
 export const WANTED_TAGS: TagFilter = new Map([
@@ -24,10 +23,6 @@ export const WANTED_TAGS: TagFilter = new Map([
 
 // Programs write 0, 0 for an address that they could not find.
 const isOnEarth = ({lat, lon}: Point): boolean => Math.abs(lat) <= 90 && Math.abs(lon) <= 180 && Boolean(lat || lon);
-
-// An area's outline often repeats its node, and its middle may be far from where people would meet.
-const isPlaceNode = ({id = 'node/', tags}: OutsideRecord): boolean =>
-    id.startsWith('node/') && AREA_KINDS.has(tags.place ?? '') && !tags.amenity;
 
 /** Sorts the records of files into eateries, neighborhoods and the rest. */
 export default class Findings {
@@ -54,7 +49,8 @@ export default class Findings {
         // A map separates a tag's values with a semicolon.
         const name = cleanText(record.listing ? givenName : givenName.replaceAll(';', ' / '));
         if (isPlaceNode(record) && name && point && isOnEarth(point)) {
-            this.addNeighborhood(record, name, point);
+            const node = placeNodeFromRecord(record, name, point);
+            this.neighborhoods.set(node.id, node);
         } else if (isClosedForGood(record)) {
             this.skipClosed(record, 'closed for good');
         } else if (!kind) {
@@ -71,14 +67,6 @@ export default class Findings {
             this.places.push(placeFromRecord(record, {name, kind, point}));
         }
         return undefined;
-    }
-
-    private addNeighborhood({id, tags}: OutsideRecord, name: string, point: Point): void {
-        const otherNames = [tags['name:en'], tags.alt_name, tags.short_name]
-            .flatMap(names => names?.split(';') ?? [])
-            .flatMap(other => cleanText(other) ?? []);
-        const nodeId = id ?? `${point.lat},${point.lon}`;
-        this.neighborhoods.set(nodeId, {id: nodeId, name, otherNames, kind: tags.place ?? '', ...point});
     }
 
     private skipClosed({id}: OutsideRecord, reason: SkipReason): void {

@@ -1,3 +1,4 @@
+import chunk from 'lodash/chunk';
 import type {EntityManager} from 'typeorm';
 import {PLACE_FIELDS, type Place} from '../../rules/imports/Place';
 
@@ -15,7 +16,7 @@ export default async function savePlaces(
     places: Place[],
     {isSample}: {isSample: boolean},
 ): Promise<void> {
-    for (let start = 0; start < places.length; start += PLACES_PER_STATEMENT) {
-        await manager.query(UPSERT, [JSON.stringify(places.slice(start, start + PLACES_PER_STATEMENT)), isSample]);
+    for (const batch of chunk(places, PLACES_PER_STATEMENT)) {
+        await manager.query(UPSERT, [JSON.stringify(batch), isSample]);
     }
 }

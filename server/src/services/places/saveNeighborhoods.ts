@@ -1,19 +1,12 @@
 import {countCodePoints, limits} from '@noshnod/contract';
+import chunk from 'lodash/chunk';
 import {Any, IsNull, Not, type EntityManager} from 'typeorm';
 import AreaName from '../../entities/AreaName';
+import type {PlaceNode} from '../../factories/places/placeNodeFromRecord';
 import {listKeys, toKey} from '../../rules/areas/keys';
-import {greatCircleKm, type Point} from '../../rules/geometry';
+import {greatCircleKm} from '../../rules/geometry';
 import {loadGazetteer} from './loadGazetteer';
 import {findTowns, type Town} from './towns';
-
-/** A `place` node of OpenStreetMap. */
-export interface PlaceNode extends Point {
-    id: string;
-    name: string;
-    otherNames: string[];
-    /** The value of its `place` tag. */
-    kind: string;
-}
 
 /** These stand on their own. Any other kind of place is part of a town. */
 const SETTLEMENTS = ['city', 'town', 'village', 'hamlet'];
@@ -55,7 +48,7 @@ export async function saveNeighborhoods(
         await loadGazetteer(manager);
     }
     await manager.delete(AreaName, {nodeId: replace ? Not(IsNull()) : Any(nodes.map(({id}) => id))});
-    for (let start = 0; start < nodes.length; start += NODES_PER_BATCH) {
-        await saveBatch(manager, nodes.slice(start, start + NODES_PER_BATCH));
+    for (const batch of chunk(nodes, NODES_PER_BATCH)) {
+        await saveBatch(manager, batch);
     }
 }

@@ -1,4 +1,5 @@
 import type {RatingPrompt, RestaurantLabel, RouteReply} from '@noshnod/contract';
+import uniqBy from 'lodash/uniqBy';
 import {DateTime} from 'luxon';
 import Group from '../../entities/Group';
 import Rating from '../../entities/Rating';
@@ -43,9 +44,8 @@ export async function listRatings(context: Context, userId: string): Promise<Rou
         context.db.manager.findBy(Rating, {userId}),
         listRecentVisits(context, userId),
     ]);
-    const prompts = visits
+    const prompts = uniqBy(visits, ({place}) => place.id)
         .filter(({place}) => !ratings.some(({restaurantId}) => restaurantId === place.id))
-        .filter(visit => visit === visits.find(({place}) => place.id === visit.place.id))
         .map(toPrompt);
     return {ratings: ratings.map(({restaurantId, stars}) => ({restaurantId, stars})), prompts};
 }

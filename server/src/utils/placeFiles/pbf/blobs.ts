@@ -6,7 +6,7 @@ import {BLOB, BLOB_HEADER, HEADER_BLOCK} from './fields';
 import {readInteger, readMessages, readStrings} from './messages';
 
 /** Where one compressed block lies in its file. */
-export interface Extent {
+interface Extent {
     position: number;
     length: number;
 }
