@@ -1,5 +1,5 @@
 import {defineConfig} from '@playwright/test';
-import {launchOptions} from './dev/chromium';
+import {launchOptions} from './dev/support/chromium';
 
 // Playwright empties its output folder when it starts, so runs that overlap each need their own. Workers inherit this.
 process.env.NOSHNOD_RUN ??= String(process.pid);

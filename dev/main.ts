@@ -6,14 +6,14 @@ import path from 'node:path';
 import loadBundledData from '../server/src/services/loadBundledData';
 import startServer from '../server/src/startServer';
 import {systemClock} from '../server/src/utils/clock';
-import {createDatabaseIfMissing, localDatabaseUrl} from '../server/src/utils/localDatabase';
+import {createDatabaseIfMissing, localDatabaseUrl} from '../server/src/utils/database/localDatabase';
 import OperatorError from '../server/src/utils/OperatorError';
 import {readSettings} from '../server/src/utils/settings';
-import PushRecorder from './PushRecorder';
 import {watchPages} from './server/buildPages';
 import freePort from './server/freePort';
 import {describeLocalProvider} from './server/openIdProvider';
 import withDevRoutes from './server/withDevRoutes';
+import PushRecorder from './standIns/PushRecorder';
 
 const LOOPBACK = '127.0.0.1';
 const HOSTS_REACHED_AS_LOCALHOST = [LOOPBACK, '::1', '0.0.0.0', '::'];

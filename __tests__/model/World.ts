@@ -1,10 +1,10 @@
 import sortBy from 'lodash/sortBy';
-import createMemoryDevice from '../../dev/createMemoryDevice';
-import MemoryPhone from '../../dev/MemoryPhone';
+import createMemoryDevice from '../../dev/device/createMemoryDevice';
+import MemoryPhone from '../../dev/device/MemoryPhone';
 import User from '../../server/src/entities/User';
 import {grantSignIn} from '../../server/src/services/accounts/signIns';
-import {TestSocket} from '../support/testSocket';
 import {formGroup} from '../support/testServer';
+import {TestSocket} from '../support/testSocket';
 import {waitFor} from '../support/waitFor';
 import GroupModel from './GroupModel';
 

@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
+import {startKeyPublisher} from '../../dev/standIns/keyPublisher';
 import User from '../../server/src/entities/User';
 import {grantSignIn} from '../../server/src/services/accounts/signIns';
 import {hashPassword} from '../../server/src/utils/passwordHashes';
-import {startKeyPublisher} from '../../dev/keyPublisher';
 import {insertRestaurants} from './restaurants';
 import {formGroup, startTestServer} from './testServer';
 import {enter, SETUP} from './testSession';

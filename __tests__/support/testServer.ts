@@ -1,8 +1,8 @@
 import {randomUUID} from 'node:crypto';
 import {buildRequest, errorReplySchema, routes} from '@noshnod/contract';
-import AdjustableClock from '../../dev/AdjustableClock';
-import PushRecorder from '../../dev/PushRecorder';
-import {createThrowawayDatabase} from '../../dev/throwawayDatabase';
+import AdjustableClock from '../../dev/standIns/AdjustableClock';
+import PushRecorder from '../../dev/standIns/PushRecorder';
+import {createThrowawayDatabase} from '../../dev/support/throwawayDatabase';
 import startServer from '../../server/src/startServer';
 import {readSettings} from '../../server/src/utils/settings';
 import {testEnvironment} from './testEnvironment';

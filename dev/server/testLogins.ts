@@ -5,7 +5,7 @@ import {IsNull} from 'typeorm';
 import User from '../../server/src/entities/User';
 import {grantSignIn} from '../../server/src/services/accounts/signIns';
 import type {Context} from '../../server/src/services/Context';
-import {exclusively} from '../../server/src/utils/exclusively';
+import {exclusively} from '../../server/src/utils/database/exclusively';
 import {TEST_NAMES} from './testNames';
 
 /** A test account has neither a password nor a social identity, so no route of the real server can sign it in. */

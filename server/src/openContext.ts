@@ -7,12 +7,12 @@ import {announceChange} from './services/sessions/announceChange';
 import SessionCache from './services/sessions/storage/SessionCache';
 import SessionWriter from './services/sessions/storage/SessionWriter';
 import {COMMITS_AT_ONCE} from './services/sessions/storage/WriteQueue';
-import BackgroundTasks from './utils/BackgroundTasks';
 import type {Clock} from './utils/clock';
-import {openDatabase} from './utils/database';
-import {describePool} from './utils/describePool';
+import {openDatabase} from './utils/database/connecting';
+import {describePool} from './utils/database/describePool';
 import {createLogger} from './utils/logger';
 import Peers from './utils/peers/Peers';
+import BackgroundTasks from './utils/scheduling/BackgroundTasks';
 import type {Settings} from './utils/settings';
 
 const SHARED_CONNECTIONS = 10;

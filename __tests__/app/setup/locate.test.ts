@@ -1,4 +1,4 @@
-import createMemoryDevice from '../../../dev/createMemoryDevice';
+import createMemoryDevice from '../../../dev/device/createMemoryDevice';
 import {locate} from '../../../src/services/locate';
 
 /** Like Android, whose permission still reads as undetermined after one denial. */

@@ -1,4 +1,4 @@
-import MemoryPhone from '../../../dev/MemoryPhone';
+import MemoryPhone from '../../../dev/device/MemoryPhone';
 import {sessionId} from './samples';
 import {eventually} from './time';
 

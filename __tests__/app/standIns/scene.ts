@@ -1,4 +1,4 @@
-import createMemoryDevice from '../../../dev/createMemoryDevice';
+import createMemoryDevice from '../../../dev/device/createMemoryDevice';
 import startStandIns from '../../../dev/standIns/startStandIns';
 import HeadlessPhone from './HeadlessPhone';
 import {group, sessionId, snapshot} from './samples';

@@ -1,8 +1,8 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import path from 'node:path';
-import {launchOptions, NO_CHROMIUM} from '../../../dev/chromium';
 import {buildPages} from '../../../dev/server/buildPages';
+import {launchOptions, NO_CHROMIUM} from '../../../dev/support/chromium';
 import loadServerSide from './loadServerSide';
 
 /** Builds the pages and fills one database, which each worker then copies. */

@@ -3,7 +3,7 @@ import freePort from '../../../dev/server/freePort';
 import {describeLocalProvider} from '../../../dev/server/openIdProvider';
 import {grantTestLogin} from '../../../dev/server/testLogins';
 import withDevRoutes from '../../../dev/server/withDevRoutes';
-import {createThrowawayDatabase} from '../../../dev/throwawayDatabase';
+import {createThrowawayDatabase} from '../../../dev/support/throwawayDatabase';
 import {issueResetCode} from '../../../server/src/services/accounts/resetCodes';
 import {grantSignIn} from '../../../server/src/services/accounts/signIns';
 import loadBundledData from '../../../server/src/services/loadBundledData';

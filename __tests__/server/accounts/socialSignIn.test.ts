@@ -1,5 +1,5 @@
 import {generateKeyPair, UnsecuredJWT} from 'jose';
-import {signWith, startKeyPublisher} from '../../../dev/keyPublisher';
+import {signWith, startKeyPublisher} from '../../../dev/standIns/keyPublisher';
 import {expectRefusal, outcomesOf} from '../../support/people';
 import {startTestServer} from '../../support/testServer';
 

@@ -1,6 +1,6 @@
-import {createThrowawayDatabase} from '../../../dev/throwawayDatabase';
-import {openDatabase} from '../../../server/src/utils/database';
-import {administer, createDatabaseIfMissing, databaseName} from '../../../server/src/utils/localDatabase';
+import {createThrowawayDatabase} from '../../../dev/support/throwawayDatabase';
+import {openDatabase} from '../../../server/src/utils/database/connecting';
+import {administer, createDatabaseIfMissing, databaseName} from '../../../server/src/utils/database/localDatabase';
 
 let database;
 

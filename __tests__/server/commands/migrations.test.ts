@@ -1,6 +1,6 @@
-import {createThrowawayDatabase} from '../../../dev/throwawayDatabase';
+import {createThrowawayDatabase} from '../../../dev/support/throwawayDatabase';
 import {migrations} from '../../../server/src/migrations';
-import {openDatabase} from '../../../server/src/utils/database';
+import {openDatabase} from '../../../server/src/utils/database/connecting';
 
 let database, connections, db;
 

@@ -1,7 +1,7 @@
 import {once} from 'node:events';
 import {request} from 'node:http';
-import {createThrowawayDatabase} from '../../../dev/throwawayDatabase';
-import {siblingUrl} from '../../../server/src/utils/localDatabase';
+import {createThrowawayDatabase} from '../../../dev/support/throwawayDatabase';
+import {siblingUrl} from '../../../server/src/utils/database/localDatabase';
 import {runCommand, startCommand} from '../../support/runCommand';
 import {callRoute} from '../../support/testServer';
 import {waitFor} from '../../support/waitFor';

@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import {buildRequest, routes} from '@noshnod/contract';
-import {createLane} from '../../../server/src/utils/createLane';
 import {networkOf} from '../../../server/src/utils/networkOf';
+import {createLane} from '../../../server/src/utils/scheduling/createLane';
 import {outcomesOf} from '../../support/people';
 import {formGroup, serverForFile, startTestServer} from '../../support/testServer';
 

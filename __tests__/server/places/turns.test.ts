@@ -1,4 +1,4 @@
-import {takeTurn} from '../../../server/src/utils/turns';
+import {takeTurn} from '../../../server/src/utils/scheduling/turns';
 
 test('the event loop comes round between the turns of a burst of searches', async () => {
     const order = [];

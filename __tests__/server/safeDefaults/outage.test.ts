@@ -1,5 +1,5 @@
 import FaultyProxy from '../../../dev/proxy/FaultyProxy';
-import {administer, databaseName} from '../../../server/src/utils/localDatabase';
+import {administer, databaseName} from '../../../server/src/utils/database/localDatabase';
 import {outcomesOf} from '../../support/people';
 import {formGroup, serverForFile, startTestServer} from '../../support/testServer';
 

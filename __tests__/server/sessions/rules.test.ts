@@ -1,6 +1,6 @@
 import {sessionEventSchema} from '@noshnod/contract';
 import fc from 'fast-check';
-import {blankSessionState} from '../../../dev/blankSessionState';
+import {blankSessionState} from '../../../dev/support/blankSessionState';
 import {eventsBetween, needsSnapshot} from '../../../server/src/factories/session/eventsBetween';
 import {toSnapshot} from '../../../server/src/factories/session/snapshotReply';
 import {applyCommand} from '../../../server/src/rules/session/applyCommand';

@@ -1,8 +1,8 @@
 import readFiles from '../services/imports/readFiles';
 import storeFindings, {type ImportSummary} from '../services/imports/storeFindings';
-import callerPath from '../utils/callerPath';
-import {openDatabase} from '../utils/database';
-import {createDatabaseIfMissing, databaseName, localDatabaseUrl} from '../utils/localDatabase';
+import {openDatabase} from '../utils/database/connecting';
+import {createDatabaseIfMissing, databaseName, localDatabaseUrl} from '../utils/database/localDatabase';
+import callerPath from '../utils/terminal/callerPath';
 
 const PROGRESS_EVERY_MS = 2000;
 

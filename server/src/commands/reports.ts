@@ -3,9 +3,9 @@ import path from 'node:path';
 import {idSchema} from '@noshnod/contract';
 import type Report from '../entities/Report';
 import {closeReport, listReports} from '../services/people/reports';
-import callerPath from '../utils/callerPath';
 import OperatorError from '../utils/OperatorError';
-import {quote} from '../utils/quote';
+import callerPath from '../utils/terminal/callerPath';
+import {quote} from '../utils/terminal/quote';
 import {withContext} from './production';
 
 const MAX_LISTED = 200;

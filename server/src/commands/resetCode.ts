@@ -1,7 +1,7 @@
 import {findAccount} from '../services/accounts/findAccount';
 import {issueResetCode, RESET_CODE_HOURS} from '../services/accounts/resetCodes';
 import OperatorError from '../utils/OperatorError';
-import {quote} from '../utils/quote';
+import {quote} from '../utils/terminal/quote';
 import {withContext} from './production';
 
 export default function resetCode(idOrEmail: string): Promise<void> {

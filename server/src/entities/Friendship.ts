@@ -1,5 +1,5 @@
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn, Unique} from 'typeorm';
-import {isOneOf} from '../utils/checks';
+import {isOneOf} from '../utils/database/checks';
 import User from './User';
 
 const STATUSES = ['pending', 'accepted', 'declined'] as const;

@@ -1,6 +1,6 @@
 import {INVITE_CODE_LENGTH, limits} from '@noshnod/contract';
 import {Check, Column, Entity, ForeignKey, PrimaryGeneratedColumn} from 'typeorm';
-import {hasLength} from '../utils/checks';
+import {hasLength} from '../utils/database/checks';
 import User from './User';
 
 @Entity('groups')

@@ -1,6 +1,6 @@
 import {memberSchema} from '@noshnod/contract';
 import {Check, Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
-import {isOneOf} from '../utils/checks';
+import {isOneOf} from '../utils/database/checks';
 import Group from './Group';
 import User from './User';
 

@@ -1,6 +1,6 @@
 import {limits} from '@noshnod/contract';
 import {Check, Column, Entity, ForeignKey, PrimaryColumn, Unique} from 'typeorm';
-import {hasLength} from '../utils/checks';
+import {hasLength} from '../utils/database/checks';
 import Session from './Session';
 
 @Entity('messages')

@@ -1,6 +1,6 @@
 import {limits} from '@noshnod/contract';
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
-import {hasLength} from '../utils/checks';
+import {hasLength} from '../utils/database/checks';
 import User from './User';
 
 /** A complaint, with a copy of the name, photo and message as they were, which outlasts their deletion. */

@@ -9,7 +9,7 @@ import {
     type Sort,
 } from '@noshnod/contract';
 import {Check, Column, Entity, ForeignKey, Index, PrimaryGeneratedColumn} from 'typeorm';
-import {hasLength, isOneOf} from '../utils/checks';
+import {hasLength, isOneOf} from '../utils/database/checks';
 import Group from './Group';
 import User from './User';
 

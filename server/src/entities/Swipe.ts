@@ -1,5 +1,5 @@
 import {Check, Column, Entity, ForeignKey, Index, PrimaryColumn} from 'typeorm';
-import {isOneOf} from '../utils/checks';
+import {isOneOf} from '../utils/database/checks';
 import Session from './Session';
 
 @Entity('swipes')

@@ -1,6 +1,6 @@
 import {limits, unitsSchema, type Units} from '@noshnod/contract';
 import {Check, Column, Entity, Index, PrimaryGeneratedColumn} from 'typeorm';
-import {hasLength, isOneOf} from '../utils/checks';
+import {hasLength, isOneOf} from '../utils/database/checks';
 
 @Entity('users')
 // A social account may share its email with others, since accounts are never merged by email.

@@ -3,7 +3,7 @@ import type {WebSocket} from 'ws';
 import {listBlockedIds} from '../services/access';
 import {authenticate} from '../services/accounts/authenticate';
 import {listActiveSessionIds} from '../services/sessions/listActiveSessionIds';
-import {isOutage} from '../utils/isOutage';
+import {isOutage} from '../utils/database/isOutage';
 import Refusal from '../utils/Refusal';
 import type {Client} from './Client';
 import type {Hub} from './Hub';

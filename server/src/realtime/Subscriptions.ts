@@ -5,10 +5,10 @@ import {notInSession, requireSeat} from '../rules/session/guards';
 import {seatOf, type SessionState} from '../rules/session/SessionState';
 import type {Context} from '../services/Context';
 import {takeSnapshot} from '../services/sessions/takeSnapshot';
-import Batch from '../utils/Batch';
 import Refusal from '../utils/Refusal';
-import SetMap from '../utils/SetMap';
+import Batch from '../utils/scheduling/Batch';
 import type {Client} from './Client';
+import SetMap from './SetMap';
 import Subscription from './Subscription';
 
 const TOTALS_WAIT_MS = 100;

@@ -3,8 +3,8 @@ import {listBlockedIds} from '../services/access';
 import type {Connections, Context} from '../services/Context';
 import type Peers from '../utils/peers/Peers';
 import type {News} from '../utils/peers/Peers';
-import SetMap from '../utils/SetMap';
 import type {Client} from './Client';
+import SetMap from './SetMap';
 
 /** Gets an account's own events to its sockets, on this server and on the others. */
 export default class Switchboard implements Connections {

@@ -1,8 +1,8 @@
 import type {NotificationData, UserEvent} from '@noshnod/contract';
 import type {Logger} from 'pino';
 import type {DataSource} from 'typeorm';
-import type BackgroundTasks from '../utils/BackgroundTasks';
 import type {Clock} from '../utils/clock';
+import type BackgroundTasks from '../utils/scheduling/BackgroundTasks';
 import type {Settings} from '../utils/settings';
 import type {ProviderKeys} from './accounts/createProviderKeys';
 import type {Limiters} from './limits/createLimiters';

@@ -1,4 +1,4 @@
-import {openDatabase} from '../utils/database';
+import {openDatabase} from '../utils/database/connecting';
 import {loadSample} from './imports/loadSample';
 import {loadGazetteer} from './places/loadGazetteer';
 

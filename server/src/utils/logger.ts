@@ -1,7 +1,7 @@
 import {DatabaseError} from 'pg';
 import pino, {type DestinationStream, type Logger} from 'pino';
 import {TypeORMError} from 'typeorm';
-import {isOutage} from './isOutage';
+import {isOutage} from './database/isOutage';
 import type {Settings} from './settings';
 
 /** These quote what they were given, which may be what a user typed. SQLSTATE class 42 quotes only our own SQL. */

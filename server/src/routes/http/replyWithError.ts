@@ -1,6 +1,6 @@
 import {errorStatuses} from '@noshnod/contract';
 import type {ErrorRequestHandler} from 'express';
-import {isOutage} from '../../utils/isOutage';
+import {isOutage} from '../../utils/database/isOutage';
 import RateRefusal from '../../utils/RateRefusal';
 import Refusal from '../../utils/Refusal';
 import {tooLarge} from './readJsonBody';

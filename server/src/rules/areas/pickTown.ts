@@ -1,6 +1,6 @@
 import minBy from 'lodash/minBy';
 import type AreaName from '../../entities/AreaName';
-import {countryCodeAt} from '../../utils/regions';
+import {countryCodeAt} from '../../utils/geography/regions';
 import {greatCircleKm, type Point} from '../geometry';
 
 type Settlement = Pick<AreaName, 'lat' | 'lon' | 'population' | 'stateId'>;

@@ -1,8 +1,8 @@
 import type {Schedule} from '@noshnod/contract';
 import {LRUCache} from 'lru-cache';
 import type Restaurant from '../../entities/Restaurant';
-import {countryCodeAt, territoryNameAt} from '../../utils/regions';
-import {timeZoneAt} from '../../utils/timeZoneAt';
+import {countryCodeAt, territoryNameAt} from '../../utils/geography/regions';
+import {timeZoneAt} from '../../utils/geography/timeZoneAt';
 import {isWithin} from './intervals';
 import LocalWeek from './LocalWeek';
 import {readHours, type Hours} from './readHours';

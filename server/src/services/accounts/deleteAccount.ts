@@ -7,7 +7,7 @@ import Photo from '../../entities/Photo';
 import Removal from '../../entities/Removal';
 import ResetCode from '../../entities/ResetCode';
 import User from '../../entities/User';
-import type {Transaction} from '../../utils/transact';
+import type {Transaction} from '../../utils/database/transact';
 import type {Context} from '../Context';
 import {announceGroupChange} from '../groups/announceGroupChange';
 import {withdrawInvitations} from '../groups/invitations';

@@ -1,8 +1,8 @@
 import type {User as UserReply} from '@noshnod/contract';
 import Photo from '../../entities/Photo';
 import User from '../../entities/User';
+import {transact} from '../../utils/database/transact';
 import {toAvatarJpeg} from '../../utils/toAvatarJpeg';
-import {transact} from '../../utils/transact';
 import type {Context} from '../Context';
 import {photoLane} from '../limits/lanes';
 import {saveProfile} from './profile';

@@ -2,7 +2,7 @@ import type {RouteInput, User as UserReply} from '@noshnod/contract';
 import Membership from '../../entities/Membership';
 import User from '../../entities/User';
 import {toUserReply} from '../../factories/userReply';
-import {transact, type Transaction} from '../../utils/transact';
+import {transact, type Transaction} from '../../utils/database/transact';
 import type {Context} from '../Context';
 import {announceGroupChange} from '../groups/announceGroupChange';
 import {announceToInvitees} from '../groups/invitations';

@@ -2,7 +2,7 @@ import type {Grant, RouteInput} from '@noshnod/contract';
 import {LessThan} from 'typeorm';
 import SpentNonce from '../../entities/SpentNonce';
 import User from '../../entities/User';
-import {insertIfNew} from '../../utils/insertIfNew';
+import {insertIfNew} from '../../utils/database/insertIfNew';
 import Refusal from '../../utils/Refusal';
 import {digest} from '../../utils/secrets';
 import type {Context} from '../Context';

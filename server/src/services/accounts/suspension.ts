@@ -1,7 +1,7 @@
 import {IsNull, Not} from 'typeorm';
 import Photo from '../../entities/Photo';
 import User from '../../entities/User';
-import {transact} from '../../utils/transact';
+import {transact} from '../../utils/database/transact';
 import type {Context} from '../Context';
 import {leaveEveryGroup} from '../groups/leaving';
 import {announceToFriends} from '../people/announceToFriends';

@@ -1,4 +1,4 @@
-import type {Transaction} from '../../utils/transact';
+import type {Transaction} from '../../utils/database/transact';
 import {listMemberIds} from '../access';
 import type {Context} from '../Context';
 

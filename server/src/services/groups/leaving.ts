@@ -1,6 +1,6 @@
 import Group from '../../entities/Group';
 import Membership from '../../entities/Membership';
-import {transact, type Transaction} from '../../utils/transact';
+import {transact, type Transaction} from '../../utils/database/transact';
 import {listMemberIds, lockGroup, lockGroupIfMember} from '../access';
 import {lockUser} from '../accounts/standing';
 import type {Context} from '../Context';

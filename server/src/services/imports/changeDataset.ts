@@ -1,5 +1,5 @@
 import type {DataSource, EntityManager} from 'typeorm';
-import {exclusively} from '../../utils/exclusively';
+import {exclusively} from '../../utils/database/exclusively';
 
 /** One change at a time, across processes, and searches see all of it or none. */
 export default function changeDataset<Result>(

@@ -1,4 +1,4 @@
-import {createLane} from '../../utils/createLane';
+import {createLane} from '../../utils/scheduling/createLane';
 
 // These belong to the process, as Node's thread pool does. Together they leave one of its four threads, and most of
 // the database's connections, to everything else.

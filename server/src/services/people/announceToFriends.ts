@@ -1,6 +1,6 @@
 import Friendship from '../../entities/Friendship';
 import {otherParty, relationSeenBy} from '../../rules/friendships';
-import type {Transaction} from '../../utils/transact';
+import type {Transaction} from '../../utils/database/transact';
 import type {Context} from '../Context';
 import {involving} from './pairs';
 

@@ -3,7 +3,7 @@ import type {Candidate} from '../../rules/candidates/Candidate';
 import type {Filter} from '../../rules/candidates/filters';
 import {nearestFirst} from '../../rules/candidates/ordering';
 import Shortlist from '../../rules/candidates/Shortlist';
-import {visitInTurns} from '../../utils/turns';
+import {visitInTurns} from '../../utils/scheduling/turns';
 
 /** Works in turns, because the first late-night search of a day reads the hours of a thousand places. */
 export async function chooseCandidates(

@@ -3,7 +3,7 @@ import type {DataSource, SelectQueryBuilder} from 'typeorm';
 import Restaurant from '../../entities/Restaurant';
 import {LISTING_FIELDS, type Candidate, type Listing} from '../../rules/candidates/Candidate';
 import {chordKm, chordToArcKm, toVector, type Point, type Vector} from '../../rules/geometry';
-import {takeTurn} from '../../utils/turns';
+import {takeTurn} from '../../utils/scheduling/turns';
 
 /** The listings in one cube of a grid that fills space. */
 type Cell = {place: Listing; vector: Vector}[];

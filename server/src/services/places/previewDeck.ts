@@ -1,8 +1,8 @@
 import type {DeckPreview, DeckSearch, FilterName} from '@noshnod/contract';
 import {takeCensus} from '../../rules/candidates/census';
-import type {Filter} from '../../rules/candidates/filters';
 import {centerOf} from '../../rules/candidates/centerOf';
-import {timeZoneAt} from '../../utils/timeZoneAt';
+import type {Filter} from '../../rules/candidates/filters';
+import {timeZoneAt} from '../../utils/geography/timeZoneAt';
 import {requireMember} from '../access';
 import type {Context} from '../Context';
 import {chooseCandidates} from './chooseCandidates';

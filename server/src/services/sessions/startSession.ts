@@ -2,8 +2,8 @@ import {timings, type RouteInput, type SessionSetup, type Snapshot} from '@noshn
 import Session from '../../entities/Session';
 import {toSessionState} from '../../factories/session/stateFromRows';
 import {requireRedealable} from '../../rules/session/lifecycle';
+import {transact, type Transaction} from '../../utils/database/transact';
 import Refusal from '../../utils/Refusal';
-import {transact, type Transaction} from '../../utils/transact';
 import {lockGroup} from '../access';
 import type {Context} from '../Context';
 import {dealDeck, type Deck} from '../places/dealDeck';

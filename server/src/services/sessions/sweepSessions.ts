@@ -1,7 +1,7 @@
 import {LessThanOrEqual} from 'typeorm';
 import Session from '../../entities/Session';
 import {THE_SERVER} from '../../rules/session/Command';
-import {isOutage} from '../../utils/isOutage';
+import {isOutage} from '../../utils/database/isOutage';
 import type {Context} from '../Context';
 import {eraseEndedSetups} from './eraseSessionTraces';
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Point} from '../../rules/geometry';
-import centerOf from './centerOf';
+import middleOf from './middleOf';
 import type {FileRecord, UnreadableRecord} from './OutsideRecord';
 import projectionOf from './projectionOf';
 import readColumns from './tables/readColumns';
@@ -40,7 +40,7 @@ export function readFeature(item: unknown, index: number): Row | UnreadableRecor
             ['geometry_type', Object(feature.geometry).type],
             ...Object.entries(feature.properties ?? {}),
         ]),
-        point: centerOf(pointsIn(feature.geometry)),
+        point: middleOf(pointsIn(feature.geometry)),
     };
 }
 

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import type {Point} from '../../rules/geometry';
-import centerOf from './centerOf';
+import middleOf from './middleOf';
 import type {FileRecord, UnreadableRecord} from './OutsideRecord';
 
 const pointSchema = z.object({lat: z.number(), lon: z.number()});
@@ -79,7 +79,7 @@ export function recordsFromElements(elements: (Element | UnreadableRecord)[]): F
         const id = `${type}/${element.id}`;
         // Overpass also lists areas and counts, which are not on the map.
         return tags && index.has(type)
-            ? {label: id, id, tags, point: centerOf(index.get(type)?.get(element.id) ?? [])}
+            ? {label: id, id, tags, point: middleOf(index.get(type)?.get(element.id) ?? [])}
             : [];
     });
 }

@@ -1,5 +1,5 @@
 import type {Point} from '../../../rules/geometry';
-import centerOf from '../centerOf';
+import middleOf from '../middleOf';
 import type {OutsideRecord, Tags} from '../OutsideRecord';
 import type {default as Block, Locator} from './Block';
 import {ELEMENT, GROUP, MEMBER_TYPE, NODES, RELATION, WAY} from './fields';
@@ -41,7 +41,7 @@ export default class Harvest {
     records(): OutsideRecord[] {
         return Array.from(this.features, ([id, {tags, nodeIds = [], wayIds = []}]) => {
             const outline = [...nodeIds, ...wayIds.flatMap(wayId => this.ways.get(wayId) ?? [])];
-            return {label: id, id, tags, point: centerOf(outline.flatMap(nodeId => this.nodes.get(nodeId) ?? []))};
+            return {label: id, id, tags, point: middleOf(outline.flatMap(nodeId => this.nodes.get(nodeId) ?? []))};
         });
     }
 

@@ -1,5 +1,5 @@
 import type {Point} from '../../../rules/geometry';
-import centerOf from '../centerOf';
+import middleOf from '../middleOf';
 import type {Tags} from '../OutsideRecord';
 
 const DEGREES = /^'?([-+]?)(\d*\.?\d+(?:e[-+]?\d+)?)(?:°(?:([\d.]+)['′])?(?:([\d.]+)(?:"|′′))?)?([nsew]?)$/;
@@ -21,5 +21,5 @@ export default function pointOf({lat, lon, lat_lon: pair, wkt = ''}: Tags): Poin
         return {lat: readDegrees(halves[0]), lon: readDegrees(halves[1])};
     }
     const positions = wkt.matchAll(/[(,]\s*(-?[\d.]+) (-?[\d.]+)/g);
-    return centerOf(Array.from(positions, ([, x, y]) => ({lat: Number(y), lon: Number(x)})));
+    return middleOf(Array.from(positions, ([, x, y]) => ({lat: Number(y), lon: Number(x)})));
 }

@@ -1,8 +1,8 @@
 import {Socket} from 'node:net';
 import type {PoolConfig} from 'pg';
 import type {DataSource} from 'typeorm';
-import {describeDatabase} from './database';
-import type {Settings} from './settings';
+import type {Settings} from '../settings';
+import {describeDatabase} from './connecting';
 
 const LONGEST_IDLE_MS = 10_000;
 

@@ -4,7 +4,7 @@ import {createServer} from 'node:http';
 import type {AddressInfo} from 'node:net';
 import type {RouteRequest} from '@noshnod/contract';
 import {exportJWK, generateKeyPair, SignJWT, type JWTPayload} from 'jose';
-import type {Clock} from '../server/src/utils/clock';
+import type {Clock} from '../../server/src/utils/clock';
 
 type Sign = (claims: JWTPayload) => Promise<string>;
 

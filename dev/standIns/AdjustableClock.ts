@@ -1,4 +1,4 @@
-import type {Clock} from '../server/src/utils/clock';
+import type {Clock} from '../../server/src/utils/clock';
 
 /** Runs like the system's clock, from wherever it was last put. */
 export default class AdjustableClock implements Clock {

@@ -5,7 +5,7 @@ import {
     databaseName,
     localDatabaseUrl,
     siblingUrl,
-} from '../server/src/utils/localDatabase';
+} from '../../server/src/utils/database/localDatabase';
 
 interface ThrowawayDatabase {
     url: string;

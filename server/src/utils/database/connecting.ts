@@ -1,9 +1,9 @@
 import type {PoolConfig} from 'pg';
 import {DataSource} from 'typeorm';
-import {entities} from '../entities';
-import {migrations} from '../migrations';
+import {entities} from '../../entities';
+import {migrations} from '../../migrations';
+import OperatorError from '../OperatorError';
 import {exclusively} from './exclusively';
-import OperatorError from './OperatorError';
 
 export function describeDatabase(url: string, pool?: PoolConfig): DataSource {
     return new DataSource({

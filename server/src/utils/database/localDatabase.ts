@@ -1,7 +1,7 @@
 import {userInfo} from 'node:os';
 import {escapeIdentifier} from 'pg';
 import {DataSource} from 'typeorm';
-import {connect} from './database';
+import {connect} from './connecting';
 
 /** Where development, the import and the tests look: `DATABASE_URL`, or else PostgreSQL on localhost. */
 export function localDatabaseUrl(): string {

@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import Refusal from './Refusal';
+import Refusal from '../Refusal';
 
 type Lane = <Result>(work: () => Promise<Result>) => Promise<Result>;
 

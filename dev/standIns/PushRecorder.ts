@@ -1,6 +1,6 @@
 import type {NotificationData} from '@noshnod/contract';
-import createSocketPushSender from '../server/src/services/notifications/createSocketPushSender';
-import type {ServerOptions} from '../server/src/startServer';
+import createSocketPushSender from '../../server/src/services/notifications/createSocketPushSender';
+import type {ServerOptions} from '../../server/src/startServer';
 
 /** Records each push, and passes it on to the real sender. */
 export default class PushRecorder {

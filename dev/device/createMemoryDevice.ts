@@ -1,11 +1,11 @@
 import {WebSocket} from 'ws';
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import type {Device, Notifications, OpenSocket, Permission} from '../src/definitions/Device';
-import {http} from '../src/utils/http';
-import BrowserNavigator from './browser/navigator/BrowserNavigator';
-import createNetwork from './device/createNetwork';
-import createStorage from './device/createStorage';
-import observe from './device/observe';
+import type {Device, Notifications, OpenSocket, Permission} from '../../src/definitions/Device';
+import {http} from '../../src/utils/http';
+import BrowserNavigator from '../browser/navigator/BrowserNavigator';
+import createNetwork from './createNetwork';
+import createStorage from './createStorage';
+import observe from './observe';
 
 /** What outlives a run of the app. Change an entry to damage it. */
 export interface Memory {

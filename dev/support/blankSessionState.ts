@@ -1,5 +1,5 @@
 import {timings} from '@noshnod/contract';
-import type {SessionState} from '../server/src/rules/session/SessionState';
+import type {SessionState} from '../../server/src/rules/session/SessionState';
 
 /** A session in setup at time 0, for playing the rules without a database. */
 export function blankSessionState(hostId: string, favoritesFirst: boolean): SessionState {

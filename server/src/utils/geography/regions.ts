@@ -1,5 +1,5 @@
 import {featuresContaining, iso1A2Code} from '@rapideditor/country-coder';
-import type {Point} from '../rules/geometry';
+import type {Point} from '../../rules/geometry';
 
 /** ISO 3166-1 alpha-2 in upper case, with territories such as `PR` apart from their countries. Null at sea. */
 export function countryCodeAt({lat, lon}: Point): string | null {
