@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useAnnouncement} from '../hooks/useAnnouncement';
-import {explain, mayPass} from '../services/api/ApiError';
+import {explain, isTemporary} from '../services/api/ApiError';
 import Button from './Button';
 import HintBox from './HintBox';
 
@@ -19,7 +19,7 @@ export default function ErrorNotice({error, onRetry}: Props): ReactElement | nul
     }
     return (
         <HintBox tone="error" icon="exclamation-circle" message={message}>
-            {onRetry && mayPass(error) && (
+            {onRetry && isTemporary(error) && (
                 <Button compact variant="plain" tone="error" icon="redo" title="Retry" onPress={onRetry} />
             )}
         </HintBox>

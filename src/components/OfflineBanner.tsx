@@ -4,7 +4,7 @@ import {View} from 'react-native';
 import {countOf} from '../entities/wording';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useIsOffline, useWaitingCount} from '../hooks/useConnection';
-import {useIsInFront} from '../hooks/useNavigation';
+import {useIsInFront} from '../hooks/useInFront';
 import {spacing} from '../styles/theme';
 import Icon from './Icon';
 import Text from './Text';

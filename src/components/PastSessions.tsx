@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useNow} from '../hooks/useConnection';
 import {useNavigation} from '../hooks/useNavigation';
+import {useNow} from '../hooks/useNow';
 import {usePastSessions} from '../hooks/usePastSessions';
 import Button from './Button';
 import HintBox from './HintBox';

@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {explain, mayPass} from '../services/api/ApiError';
+import {explain, isTemporary} from '../services/api/ApiError';
 import Button from './Button';
 import EmptyState from './EmptyState';
 import Spinner from './Spinner';
@@ -19,7 +19,7 @@ export default function QueryView<Data>({query, children}: Props<Data>): ReactNo
     }
     return (
         <EmptyState icon="exclamation-circle" title="Couldn't load this" message={explain(query.error)}>
-            {mayPass(query.error) && <Button title="Retry" icon="redo" onPress={query.refetch} />}
+            {isTemporary(query.error) && <Button title="Retry" icon="redo" onPress={query.refetch} />}
         </EmptyState>
     );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
-import {useIsInFront} from '../hooks/useNavigation';
+import {useIsInFront} from '../hooks/useInFront';
 import {useObserved} from '../hooks/useObserved';
 import {useApp} from '../hooks/useScreenContext';
 import {spacing, TOUCH_TARGET} from '../styles/theme';

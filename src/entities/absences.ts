@@ -1,8 +1,7 @@
-import type {Participant, Person} from '@noshnod/contract';
+import type {Participant, Snapshot} from '@noshnod/contract';
 import sortBy from 'lodash/sortBy';
-import {countedParticipants, findPerson} from './roster';
+import {countedParticipants, isActiveHost} from './roster';
 import type {SessionView} from './SessionView';
-import {listOf} from './wording';
 
 const FEWEST_COUNTED = 2;
 
@@ -36,10 +35,6 @@ export function mostDroppable(view: SessionView): number {
     return Math.max(0, countedParticipants(view).length - FEWEST_COUNTED);
 }
 
-export function isActiveHost({session, userId}: SessionView): boolean {
-    return session.status === 'active' && session.hostId === userId;
-}
-
 /** Those whom this user may go on without. */
 export function droppable(view: SessionView, now: number): Participant[] {
     return isActiveHost(view) && mostDroppable(view) > 0
@@ -47,12 +42,7 @@ export function droppable(view: SessionView, now: number): Participant[] {
         : [];
 }
 
-/** Members of the group who are not in the session, with those who asked to join first. */
-export function outsiders(view: SessionView, members: readonly Person[]): Person[] {
-    const outside = members.filter(({id}) => !view.participants.some(({userId}) => userId === id));
-    return sortBy(outside, ({id}) => !view.joinRequestIds.includes(id));
-}
-
-export function namesOf(view: SessionView, userIds: readonly string[]): string {
-    return listOf(userIds.map(userId => findPerson(view, userId).displayName));
+/** Any participant can, once the server has not heard from the host for long enough. */
+export function canTakeOver({session}: Pick<Snapshot, 'session'>, userId: string, now: number): boolean {
+    return session.status === 'active' && session.hostId !== userId && now >= Date.parse(session.takeOverAt);
 }

@@ -1,4 +1,7 @@
 import type {Participant, Person, Snapshot} from '@noshnod/contract';
+import sortBy from 'lodash/sortBy';
+import type {SessionView} from './SessionView';
+import {listOf} from './wording';
 
 /** Those who must all like a place for it to match. */
 export function countedParticipants({participants}: Pick<Snapshot, 'participants'>): Participant[] {
@@ -14,7 +17,16 @@ export function findPerson({people}: Pick<Snapshot, 'people'>, id: string): Pers
     return people.find(person => person.id === id) ?? {id, displayName: 'Someone', photoUrl: null};
 }
 
-/** Any participant can, once the server has not heard from the host for long enough. */
-export function canTakeOver({session}: Pick<Snapshot, 'session'>, userId: string, now: number): boolean {
-    return session.status === 'active' && session.hostId !== userId && now >= Date.parse(session.takeOverAt);
+export function isActiveHost({session, userId}: SessionView): boolean {
+    return session.status === 'active' && session.hostId === userId;
+}
+
+/** Members of the group who are not in the session, with those who asked to join first. */
+export function outsiders(view: SessionView, members: readonly Person[]): Person[] {
+    const outside = members.filter(({id}) => !view.participants.some(({userId}) => userId === id));
+    return sortBy(outside, ({id}) => !view.joinRequestIds.includes(id));
+}
+
+export function namesOf(view: SessionView, userIds: readonly string[]): string {
+    return listOf(userIds.map(userId => findPerson(view, userId).displayName));
 }

@@ -1,8 +1,7 @@
 import type {Restaurant, Session} from '@noshnod/contract';
-import {namesOf} from './absences';
 import {formatDay, formatTime} from './dates';
 import {likesOn, matchedPlaces} from './outcome';
-import {countedParticipants} from './roster';
+import {countedParticipants, namesOf} from './roster';
 import type {SessionView} from './SessionView';
 import {countOf} from './wording';
 

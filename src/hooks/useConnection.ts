@@ -1,7 +1,4 @@
-import {useEffect, useState} from 'react';
 import {useStore} from 'zustand';
-import {useInFront} from './useInFront';
-import {subscribeToAll} from './useObserved';
 import {useObservedInFront} from './useObservedInFront';
 import {useAccountScope} from './useScreenContext';
 
@@ -15,29 +12,4 @@ export function useWaitingCount(): number {
         useAccountScope().outbox.entries,
         entries => entries.filter(entry => !entry.answer).length,
     );
-}
-
-/** The server's time in epoch milliseconds, renewed while the screen is in front. A phone's own clock may be wrong. */
-export function useNow(intervalMs = 30_000): number {
-    const {clockOffsetMs} = useAccountScope().socket;
-    const inFront = useInFront();
-    const [now, setNow] = useState(() => Date.now() + clockOffsetMs.getState());
-    useEffect(() => {
-        const tick = (): void => {
-            if (!inFront.getState()) {
-                return;
-            }
-            const current = Date.now() + clockOffsetMs.getState();
-            // Under a second is not worth a render.
-            setNow(shown => (Math.abs(current - shown) < 1000 ? shown : current));
-        };
-        tick();
-        const timer = setInterval(tick, intervalMs);
-        const unsubscribe = subscribeToAll([clockOffsetMs, inFront], tick);
-        return () => {
-            clearInterval(timer);
-            unsubscribe();
-        };
-    }, [clockOffsetMs, intervalMs, inFront]);
-    return now;
 }

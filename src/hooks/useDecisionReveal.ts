@@ -1,6 +1,7 @@
 import {useEffect} from 'react';
 import {isSameDay} from '../entities/dates';
-import {useIsInFront, useNavigation} from './useNavigation';
+import {useIsInFront} from './useInFront';
+import {useNavigation} from './useNavigation';
 import {useSession, useSessionActions} from './useSession';
 
 function useHasNews(sessionId: string): boolean {

@@ -2,7 +2,7 @@ import type {Restaurant, Swipe} from '@noshnod/contract';
 import {useEffect, useMemo} from 'react';
 import type {SessionView} from '../entities/SessionView';
 import {useNavigation} from './useNavigation';
-import {useAccountScope, useApp} from './useScreenContext';
+import {useApp} from './useScreenContext';
 import {useSessionActions} from './useSession';
 
 export interface DeckActions {
@@ -17,7 +17,6 @@ export interface DeckActions {
 /** For a deck that is on the screen. The actions keep their identity, so that a swipe renders no card again. */
 export function useDeck({session, cards}: SessionView): DeckActions {
     const {toasts} = useApp();
-    const {sessions} = useAccountScope();
     const navigation = useNavigation();
     const actions = useSessionActions(session.id);
     const hasCards = cards.length > 0;
@@ -40,8 +39,8 @@ export function useDeck({session, cards}: SessionView): DeckActions {
             },
             open: restaurant => navigation.push('Restaurants/Show', {restaurant, sessionId: session.id}),
             undo: () => actions.undo(),
-            topCard: () => sessions.get(session.id).state.getState().view?.cards[0],
+            topCard: () => actions.topCard(),
         }),
-        [actions, navigation, toasts, sessions, session.id],
+        [actions, navigation, toasts, session.id],
     );
 }

@@ -1,6 +1,6 @@
 import {useMemo} from 'react';
 import type {Observed} from '../definitions/Observed';
-import {subscribeToAll} from './useObserved';
+import {subscribeToAll, useObserved} from './useObserved';
 import {useScreenContext} from './useScreenContext';
 
 /**
@@ -17,4 +17,8 @@ export function useInFront(): Observed<boolean> {
             subscribe: listener => subscribeToAll([isForeground, navigator.visible], () => listener(getState())),
         };
     }, [app, screenId]);
+}
+
+export function useIsInFront(): boolean {
+    return useObserved(useInFront());
 }

@@ -1,7 +1,7 @@
 import type {Schedule} from '@noshnod/contract';
 import {useMemo} from 'react';
 import {openStatus, plannedStatus, type OpenStatus} from '../entities/openStatus';
-import {useNow} from './useConnection';
+import {useNow} from './useNow';
 
 /** Whether a place is open now or, while that is still ahead, at `plannedAt`. It stays current offline. */
 export function useOpenStatus(schedule: Schedule | null, plannedAt?: string | null): OpenStatus | null {

@@ -1,5 +1,6 @@
 import type {SessionSummary} from '@noshnod/contract';
 import {useInfiniteQuery, type UseInfiniteQueryResult} from '@tanstack/react-query';
+import {KEPT_FRESH} from './useApi';
 import {useAccountScope} from './useScreenContext';
 
 /** A group's ended sessions, newest first, as far as they have been paged in. */
@@ -11,7 +12,6 @@ export function usePastSessions(groupId: string): UseInfiniteQueryResult<Session
         initialPageParam: null as string | null,
         getNextPageParam: ({sessions, hasMore}) => (hasMore ? sessions.at(-1)?.id : null),
         select: ({pages}) => pages.flatMap(page => page.sessions),
-        // The socket tells of each session that ends.
-        staleTime: Infinity,
+        ...KEPT_FRESH,
     });
 }

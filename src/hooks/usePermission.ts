@@ -1,7 +1,7 @@
 import {useQuery} from '@tanstack/react-query';
 import type {PermissionState} from '../definitions/Device';
 import {checkPermission, type PermissionName} from '../services/permissions';
-import {useIsInFront} from './useNavigation';
+import {useIsInFront} from './useInFront';
 import {useDevice} from './useScreenContext';
 
 /** Checked again on each return to the screen, which may be from the system's settings. */

@@ -2,7 +2,7 @@ import {idSchema, type RatingPrompt} from '@noshnod/contract';
 import {useEffect, useState} from 'react';
 import {duePrompt} from '../entities/home';
 import {useApiQuery} from './useApi';
-import {useNow} from './useConnection';
+import {useNow} from './useNow';
 import {useAccountScope} from './useScreenContext';
 
 const STORAGE_KEY = 'dismissedRatingPrompts';

@@ -3,7 +3,7 @@ import {unreadCount} from '../entities/chat';
 import {findPerson} from '../entities/roster';
 import type {SessionView} from '../entities/SessionView';
 import {useAnnouncement} from './useAnnouncement';
-import {useIsInFront} from './useNavigation';
+import {useIsInFront} from './useInFront';
 import {useSessionActions} from './useSession';
 
 /** While the user is looking, marks messages as read and has a screen reader say the newest. */

@@ -1,5 +1,5 @@
 import {webLink} from '@noshnod/contract';
-import {namesOf} from '../entities/absences';
+import {namesOf} from '../entities/roster';
 import type {SessionView} from '../entities/SessionView';
 import {describeAdding} from '../entities/sessionWords';
 import {useApiAction} from './useApi';

@@ -1,8 +1,9 @@
-import {isActiveHost} from '../entities/absences';
+import {isActiveHost} from '../entities/roster';
 import type {SessionView} from '../entities/SessionView';
 import {useEndSession} from './useEndSession';
 import {useMenu} from './useMenu';
-import {useNavigation, useTitle, useTopBarButton} from './useNavigation';
+import {useNavigation} from './useNavigation';
+import {useTitle, useTopBarButton} from './useTopBar';
 
 const PEOPLE_BUTTON = {label: 'People', icon: 'users'} as const;
 const HOST_BUTTON = {label: 'Session options', icon: 'ellipsis-h'} as const;

@@ -1,4 +1,5 @@
-import {awaited, droppable, outsiders} from '../../../src/entities/absences';
+import {awaited, droppable} from '../../../src/entities/absences';
+import {outsiders} from '../../../src/entities/roster';
 import {describeAdding} from '../../../src/entities/sessionWords';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');

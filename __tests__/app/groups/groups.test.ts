@@ -1,6 +1,6 @@
 import {readInviteCode, webLink} from '@noshnod/contract';
+import {canTakeOver} from '../../../src/entities/absences';
 import {activeSessionOf, describeLeaving, describeMembers, invitationText} from '../../../src/entities/groups';
-import {canTakeOver} from '../../../src/entities/roster';
 
 const groupOf = (names, more = {}) => ({
     name: 'Lunch',

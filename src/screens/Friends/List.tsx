@@ -7,9 +7,10 @@ import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import {friendSections} from '../../entities/friends';
 import {useFriends} from '../../hooks/useFriends';
-import {useNavigation, useTopBarButton} from '../../hooks/useNavigation';
+import {useNavigation} from '../../hooks/useNavigation';
 import {usePersonMenu} from '../../hooks/usePersonMenu';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
+import {useTopBarButton} from '../../hooks/useTopBar';
 import {spacing} from '../../styles/theme';
 import PersonRow from './parts/PersonRow';
 

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
+import WithGroup from '../../components/WithGroup';
 import type {ScreenParams} from '../../definitions/Screens';
 import FriendPicker from './parts/FriendPicker';
-import WithGroup from './parts/WithGroup';
 
 type Props = ScreenParams['Groups/AddFriends'];
 

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import FormScreen from '../../components/FormScreen';
+import WithGroup from '../../components/WithGroup';
 import type {ScreenParams} from '../../definitions/Screens';
 import {useApiMutation} from '../../hooks/useApi';
 import {useNavigation} from '../../hooks/useNavigation';
 import NameForm from './parts/NameForm';
-import WithGroup from './parts/WithGroup';
 
 type Props = ScreenParams['Groups/Rename'];
 

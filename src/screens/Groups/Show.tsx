@@ -4,20 +4,21 @@ import PastSessions from '../../components/PastSessions';
 import ScrollScreen from '../../components/ScrollScreen';
 import SectionTitle from '../../components/SectionTitle';
 import Spinner from '../../components/Spinner';
+import WithGroup from '../../components/WithGroup';
 import type {ScreenParams} from '../../definitions/Screens';
 import {activeSessionOf} from '../../entities/groups';
 import {useGroupActions} from '../../hooks/useGroupActions';
 import {useGroup} from '../../hooks/useGroups';
 import {useMe} from '../../hooks/useMe';
-import {useNavigation, useTitle} from '../../hooks/useNavigation';
+import {useNavigation} from '../../hooks/useNavigation';
 import {useNotificationPrompt} from '../../hooks/useNotificationPrompt';
 import {useRefresh} from '../../hooks/useRefresh';
+import {useTitle} from '../../hooks/useTopBar';
 import InvitePanel from './parts/InvitePanel';
 import Members from './parts/Members';
 import OwnerRows from './parts/OwnerRows';
 import SessionPanel from './parts/SessionPanel';
 import StartPanel from './parts/StartPanel';
-import WithGroup from './parts/WithGroup';
 
 type Props = ScreenParams['Groups/Show'];
 

@@ -4,10 +4,10 @@ import ListScreen from '../../components/ListScreen';
 import NextPage from '../../components/NextPage';
 import PastSessionRow from '../../components/PastSessionRow';
 import type {ScreenParams} from '../../definitions/Screens';
-import {useNow} from '../../hooks/useConnection';
 import {useGroup} from '../../hooks/useGroups';
-import {useTitle} from '../../hooks/useNavigation';
+import {useNow} from '../../hooks/useNow';
 import {usePastSessions} from '../../hooks/usePastSessions';
+import {useTitle} from '../../hooks/useTopBar';
 
 type Props = ScreenParams['History/Group'];
 

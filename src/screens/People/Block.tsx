@@ -7,7 +7,7 @@ import type {ScreenParams} from '../../definitions/Screens';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {useApiMutation, useApiQuery} from '../../hooks/useApi';
 import {useGroups} from '../../hooks/useGroups';
-import {useCancelLabel} from '../../hooks/useNavigation';
+import {useCancelLabel} from '../../hooks/useTopBar';
 import PersonHeader from './parts/PersonHeader';
 import SharedGroups from './parts/SharedGroups';
 

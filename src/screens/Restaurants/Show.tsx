@@ -4,11 +4,11 @@ import ScrollScreen from '../../components/ScrollScreen';
 import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
 import type {ScreenParams} from '../../definitions/Screens';
-import Header from './show/Header';
-import Hours from './show/Hours';
-import OwnRating from './show/OwnRating';
-import SessionHeader from './show/SessionHeader';
-import Source from './show/Source';
+import Header from './parts/Header';
+import Hours from './parts/Hours';
+import OwnRating from './parts/OwnRating';
+import SessionHeader from './parts/SessionHeader';
+import Source from './parts/Source';
 
 type Props = ScreenParams['Restaurants/Show'];
 

@@ -5,9 +5,9 @@ import {useDecisionReveal} from '../../hooks/useDecisionReveal';
 import {useNotificationPrompt} from '../../hooks/useNotificationPrompt';
 import {useSession} from '../../hooks/useSession';
 import {useSessionTopBar} from '../../hooks/useSessionTopBar';
-import SessionsChat from './Chat';
-import SessionsDeck from './Deck';
-import SessionsMatches from './Matches';
+import ChatPanel from './chat/ChatPanel';
+import DeckPanel from './deck/DeckPanel';
+import MatchesPanel from './matches/MatchesPanel';
 import Notices from './show/Notices';
 import PanelTabs from './show/PanelTabs';
 import Unavailable from './show/Unavailable';
@@ -30,9 +30,9 @@ export default function SessionsShow({sessionId, panel: firstPanel}: Props): Rea
         <Screen>
             <PanelTabs view={view} selected={panel} onSelect={choosePanel} />
             <Notices view={view} />
-            {panel === 'deck' && <SessionsDeck view={view} onShowMatches={() => choosePanel('matches')} />}
-            {panel === 'matches' && <SessionsMatches view={view} />}
-            {panel === 'chat' && <SessionsChat view={view} />}
+            {panel === 'deck' && <DeckPanel view={view} onShowMatches={() => choosePanel('matches')} />}
+            {panel === 'matches' && <MatchesPanel view={view} />}
+            {panel === 'chat' && <ChatPanel view={view} />}
         </Screen>
     );
 }

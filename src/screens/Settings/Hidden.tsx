@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import {useApiQuery} from '../../hooks/useApi';
-import {useIsInFront} from '../../hooks/useNavigation';
+import {useIsInFront} from '../../hooks/useInFront';
 import HiddenRow from './parts/HiddenRow';
 
 export default function SettingsHidden(): ReactElement {

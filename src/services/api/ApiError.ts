@@ -20,7 +20,7 @@ export function explain(error: unknown): string {
 }
 
 /** Whether the same request might work later. */
-export function mayPass(error: unknown): boolean {
+export function isTemporary(error: unknown): boolean {
     const status = error instanceof ApiError ? error.status : null;
     return status === null || status === 429 || status >= 500;
 }

@@ -14,7 +14,7 @@ import {
 import {QueryObserver, type Query} from '@tanstack/react-query';
 import type {Unsubscribe} from '../../definitions/Observed';
 import type AccountStorage from '../account/AccountStorage';
-import {mayPass} from './ApiError';
+import {isTemporary} from './ApiError';
 import {persistQueries} from './persistQueries';
 import {createQueryClient} from './queryClient';
 import type {Api} from './request';
@@ -82,7 +82,7 @@ export default class Queries {
         }
         // A request can fail while the socket stays up, and then no reconnect repeats it.
         if (frame.type === 'heartbeat') {
-            void this.refresh(({state}) => state.status === 'error' && mayPass(state.error));
+            void this.refresh(({state}) => state.status === 'error' && isTemporary(state.error));
         }
         if (frame.type === 'group.removed') {
             this.changeGroups(groups => groups.filter(group => group.id !== frame.groupId));

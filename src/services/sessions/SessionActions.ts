@@ -1,4 +1,4 @@
-import {messageTextSchema, type Swipe} from '@noshnod/contract';
+import {messageTextSchema, type Restaurant, type Swipe} from '@noshnod/contract';
 import {nanoid} from 'nanoid/non-secure';
 import {topCardIds} from '../../entities/deck';
 import type {SessionView} from '../../entities/SessionView';
@@ -11,6 +11,10 @@ export default class SessionActions {
         private readonly replica: SessionReplica,
         private readonly outbox: Outbox,
     ) {}
+
+    topCard(): Restaurant | undefined {
+        return this.view?.cards[0];
+    }
 
     /** Does nothing for a card that is already swiped, so a gesture and a tap cannot both decide it. */
     async swipe(restaurantId: string, decision: Swipe['decision'], hide = false): Promise<void> {

@@ -4,13 +4,13 @@ import {View} from 'react-native';
 import Button from '../../../components/Button';
 import HintBox from '../../../components/HintBox';
 import Text from '../../../components/Text';
+import {canTakeOver} from '../../../entities/absences';
 import {memberName} from '../../../entities/groups';
-import {canTakeOver} from '../../../entities/roster';
 import {listOf} from '../../../entities/wording';
-import {useNow} from '../../../hooks/useConnection';
 import {useEndSession} from '../../../hooks/useEndSession';
 import {useMe} from '../../../hooks/useMe';
 import {useNavigation} from '../../../hooks/useNavigation';
+import {useNow} from '../../../hooks/useNow';
 import {useSession} from '../../../hooks/useSession';
 
 interface Props {

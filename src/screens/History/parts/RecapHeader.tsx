@@ -8,9 +8,9 @@ import Text from '../../../components/Text';
 import {formatDay, formatTime} from '../../../entities/dates';
 import {MEAL_NAMES} from '../../../entities/placeWords';
 import {countOf} from '../../../entities/wording';
-import {useNow} from '../../../hooks/useConnection';
 import {useMe} from '../../../hooks/useMe';
 import {useNavigation} from '../../../hooks/useNavigation';
+import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

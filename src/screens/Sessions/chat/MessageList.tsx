@@ -5,7 +5,7 @@ import {StyleSheet} from 'react-native';
 import NextPage from '../../../components/NextPage';
 import type {ChatLine} from '../../../entities/chatLines';
 import {findPerson} from '../../../entities/roster';
-import {useNow} from '../../../hooks/useConnection';
+import {useNow} from '../../../hooks/useNow';
 import {useOlderMessages} from '../../../hooks/useOlderMessages';
 import {spacing} from '../../../styles/theme';
 import MessageRow from './MessageRow';

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import {awaited, namesOf} from '../../../entities/absences';
+import {awaited} from '../../../entities/absences';
+import {namesOf} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import {chooserName} from '../../../entities/sessionWords';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import {isActiveHost} from '../../../entities/absences';
+import {isActiveHost} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import {explainEmptyDeck} from '../../../entities/sessionWords';
 import {useNavigation} from '../../../hooks/useNavigation';

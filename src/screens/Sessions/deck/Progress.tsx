@@ -5,7 +5,7 @@ import {deckSize} from '../../../entities/deck';
 import {MEAL_NAMES} from '../../../entities/placeWords';
 import type {SessionView} from '../../../entities/SessionView';
 import {describeEnd} from '../../../entities/sessionWords';
-import {useNow} from '../../../hooks/useConnection';
+import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import SectionTitle from '../../../components/SectionTitle';
-import {isActiveHost, namesOf} from '../../../entities/absences';
+import {isActiveHost, namesOf} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import ParticipantRow from './ParticipantRow';
 

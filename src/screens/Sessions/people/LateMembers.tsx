@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import SectionTitle from '../../../components/SectionTitle';
-import {isActiveHost, outsiders} from '../../../entities/absences';
+import {isActiveHost, outsiders} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import {useGroup} from '../../../hooks/useGroups';
 

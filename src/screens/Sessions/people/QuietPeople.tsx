@@ -5,7 +5,8 @@ import Button from '../../../components/Button';
 import Inset from '../../../components/Inset';
 import SectionTitle from '../../../components/SectionTitle';
 import Text from '../../../components/Text';
-import {mostDroppable, namesOf} from '../../../entities/absences';
+import {mostDroppable} from '../../../entities/absences';
+import {namesOf} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import ParticipantRow from './ParticipantRow';
 

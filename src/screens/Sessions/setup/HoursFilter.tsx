@@ -4,7 +4,7 @@ import Segments from '../../../components/Segments';
 import {choicesOf} from '../../../entities/Choice';
 import {FILTER_TITLES} from '../../../entities/setup/filters';
 import {nameOfOtherZone, openAtChoices, suggestOpenAt} from '../../../entities/setup/openAt';
-import {useNow} from '../../../hooks/useConnection';
+import {useNow} from '../../../hooks/useNow';
 import {useSetupField} from '../../../hooks/useSetupField';
 import FilterGroup from './FilterGroup';
 

@@ -4,7 +4,7 @@ import EmptyState from '../../../components/EmptyState';
 import QueryView from '../../../components/QueryView';
 import {useApiQuery} from '../../../hooks/useApi';
 import {useNavigation} from '../../../hooks/useNavigation';
-import {mayPass} from '../../../services/api/ApiError';
+import {isTemporary} from '../../../services/api/ApiError';
 import Outside from './Outside';
 
 interface Props {
@@ -15,7 +15,7 @@ interface Props {
 export default function Denied({sessionId}: Props): ReactElement {
     const navigation = useNavigation();
     const recap = useApiQuery('getRecap', {sessionId});
-    if (recap.error && !mayPass(recap.error)) {
+    if (recap.error && !isTemporary(recap.error)) {
         return (
             <EmptyState
                 icon="lock"

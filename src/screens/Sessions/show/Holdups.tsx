@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import ListRow from '../../../components/ListRow';
-import {awaited, droppable, namesOf} from '../../../entities/absences';
-import {canTakeOver} from '../../../entities/roster';
+import {awaited, canTakeOver, droppable} from '../../../entities/absences';
+import {namesOf} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
-import {useNow} from '../../../hooks/useConnection';
+import {useNow} from '../../../hooks/useNow';
 import {useRosterActions} from '../../../hooks/useRosterActions';
 
 interface Props {

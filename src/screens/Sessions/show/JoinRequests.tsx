@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {namesOf} from '../../../entities/absences';
+import {namesOf} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useRosterActions} from '../../../hooks/useRosterActions';

@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {isActiveHost} from '../../../entities/absences';
 import {decidedPlace} from '../../../entities/outcome';
-import {isDropped} from '../../../entities/roster';
+import {isActiveHost, isDropped} from '../../../entities/roster';
 import type {SessionView} from '../../../entities/SessionView';
 import {useNavigation} from '../../../hooks/useNavigation';
 import JoinRequests from './JoinRequests';

@@ -4,7 +4,8 @@ import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
 import {useApiAction} from '../../../hooks/useApi';
 import {useMe} from '../../../hooks/useMe';
-import {useNavigation, useTitle} from '../../../hooks/useNavigation';
+import {useNavigation} from '../../../hooks/useNavigation';
+import {useTitle} from '../../../hooks/useTopBar';
 
 interface Props {
     session: SessionSummary;

@@ -1,7 +1,7 @@
 import type {Restaurant} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import {isActiveHost} from '../../../entities/absences';
 import {likesOn} from '../../../entities/outcome';
+import {isActiveHost} from '../../../entities/roster';
 import {useDecisionReveal} from '../../../hooks/useDecisionReveal';
 import {useSession} from '../../../hooks/useSession';
 import GoHere from './GoHere';

@@ -2,20 +2,20 @@ import type {LegendListRef} from '@legendapp/list/react-native';
 import {useMemo, useRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
-import EmptyState from '../../components/EmptyState';
-import Footer from '../../components/Footer';
-import Text from '../../components/Text';
-import {chatLines} from '../../entities/chatLines';
-import type {SessionView} from '../../entities/SessionView';
-import {useReadChat} from '../../hooks/useReadChat';
-import Composer from './chat/Composer';
-import MessageList from './chat/MessageList';
+import EmptyState from '../../../components/EmptyState';
+import Footer from '../../../components/Footer';
+import Text from '../../../components/Text';
+import {chatLines} from '../../../entities/chatLines';
+import type {SessionView} from '../../../entities/SessionView';
+import {useReadChat} from '../../../hooks/useReadChat';
+import Composer from './Composer';
+import MessageList from './MessageList';
 
 interface Props {
     view: SessionView;
 }
 
-export default function SessionsChat({view}: Props): ReactElement {
+export default function ChatPanel({view}: Props): ReactElement {
     const {session, messages, unsentMessages, userId} = view;
     const list = useRef<LegendListRef>(null);
     const lines = useMemo(() => chatLines({messages, unsentMessages, userId}), [messages, unsentMessages, userId]);

@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import Inset from '../../../components/Inset';
 import Text from '../../../components/Text';
 import {weekHours} from '../../../entities/weekHours';
-import {useNow} from '../../../hooks/useConnection';
+import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

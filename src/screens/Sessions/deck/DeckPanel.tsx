@@ -1,23 +1,23 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {deckSize} from '../../entities/deck';
-import type {SessionView} from '../../entities/SessionView';
-import {useDeck} from '../../hooks/useDeck';
-import CardStack from './deck/CardStack';
-import Closed from './deck/Closed';
-import Controls from './deck/Controls';
-import Done from './deck/Done';
-import EmptyDeck from './deck/EmptyDeck';
-import Note from './deck/Note';
-import Progress from './deck/Progress';
-import RosterStrip from './show/RosterStrip';
+import {deckSize} from '../../../entities/deck';
+import type {SessionView} from '../../../entities/SessionView';
+import {useDeck} from '../../../hooks/useDeck';
+import RosterStrip from '../show/RosterStrip';
+import CardStack from './CardStack';
+import Closed from './Closed';
+import Controls from './Controls';
+import Done from './Done';
+import EmptyDeck from './EmptyDeck';
+import Note from './Note';
+import Progress from './Progress';
 
 interface Props {
     view: SessionView;
     onShowMatches(): void;
 }
 
-export default function SessionsDeck({view, onShowMatches}: Props): ReactElement {
+export default function DeckPanel({view, onShowMatches}: Props): ReactElement {
     const {session, participants, people, cards, undoableClientId} = view;
     const actions = useDeck(view);
     if (session.status === 'ended') {

@@ -1,25 +1,24 @@
 import type {Restaurant} from '@noshnod/contract';
 import {useCallback, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
-import Button from '../../components/Button';
-import Footer from '../../components/Footer';
-import MatchList from '../../components/MatchList';
-import {isActiveHost} from '../../entities/absences';
-import {decidedPlace, isRatable, matchedPlaces, nearMatches} from '../../entities/outcome';
-import {countedParticipants} from '../../entities/roster';
-import type {SessionView} from '../../entities/SessionView';
-import {useDecide} from '../../hooks/useDecide';
-import {useNavigation} from '../../hooks/useNavigation';
-import {spacing} from '../../styles/theme';
-import Holdups from './show/Holdups';
-import NoMatch from './show/NoMatch';
-import RosterStrip from './show/RosterStrip';
+import Button from '../../../components/Button';
+import Footer from '../../../components/Footer';
+import MatchList from '../../../components/MatchList';
+import {decidedPlace, isRatable, matchedPlaces, nearMatches} from '../../../entities/outcome';
+import {countedParticipants, isActiveHost} from '../../../entities/roster';
+import type {SessionView} from '../../../entities/SessionView';
+import {useDecide} from '../../../hooks/useDecide';
+import {useNavigation} from '../../../hooks/useNavigation';
+import {spacing} from '../../../styles/theme';
+import Holdups from '../show/Holdups';
+import RosterStrip from '../show/RosterStrip';
+import NoMatch from './NoMatch';
 
 interface Props {
     view: SessionView;
 }
 
-export default function SessionsMatches({view}: Props): ReactElement {
+export default function MatchesPanel({view}: Props): ReactElement {
     const {session, matches} = view;
     const {id: sessionId, status} = session;
     const navigation = useNavigation();

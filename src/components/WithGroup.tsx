@@ -1,11 +1,11 @@
 import type {Group} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import Button from '../../../components/Button';
-import EmptyState from '../../../components/EmptyState';
-import QueryView from '../../../components/QueryView';
-import ScrollScreen from '../../../components/ScrollScreen';
-import {useGroup} from '../../../hooks/useGroups';
-import {useNavigation} from '../../../hooks/useNavigation';
+import {useGroup} from '../hooks/useGroups';
+import {useNavigation} from '../hooks/useNavigation';
+import Button from './Button';
+import EmptyState from './EmptyState';
+import QueryView from './QueryView';
+import ScrollScreen from './ScrollScreen';
 
 interface Props {
     groupId: string;
