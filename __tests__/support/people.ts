@@ -1,3 +1,4 @@
+import {decodeJwt} from 'jose';
 import sharp from 'sharp';
 
 export const signUpAll = (server, ...names) => Promise.all(names.map(name => server.signUp(name)));
@@ -29,7 +30,7 @@ export async function givePhoto(account) {
     return (await account.call('setPhoto', {base64})).user.photoUrl;
 }
 
-export const signInIdOf = ({accessToken}) => JSON.parse(Buffer.from(accessToken.split('.')[1], 'base64url')).sid;
+export const signInIdOf = ({accessToken}) => decodeJwt(accessToken).sid;
 
 /** What the server tells open sockets while `act` runs. */
 export async function newsDuring(server, act) {

@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {buildRequest, errorReplySchema, routes} from '@noshnod/contract';
+import {decodeJwt} from 'jose';
 import AdjustableClock from '../../dev/standIns/AdjustableClock';
 import PushRecorder from '../../dev/standIns/PushRecorder';
 import {createThrowawayDatabase} from '../../dev/support/throwawayDatabase';
@@ -47,7 +48,7 @@ export async function startTestServer({environment = {}, beside = undefined, ...
             Object.assign(this, await callRoute(url, 'refresh', {refreshToken: this.refreshToken}));
         },
         async freshToken() {
-            const {exp} = JSON.parse(Buffer.from(this.accessToken.split('.')[1], 'base64url').toString());
+            const {exp} = decodeJwt(this.accessToken);
             if (exp * 1000 < clock.now().getTime() + 5000) {
                 await this.refresh();
             }

@@ -8,7 +8,7 @@ setScene();
 const answerAll = (_frame, answer) => answer();
 
 /** The server records a like of the first card, and its answer never reaches the phone. */
-async function loseAcknowledgement() {
+async function loseAcknowledgment() {
     realtime.intercept = () => {};
     await phone.actions.swipe('node/1', 'like');
     await withoutDelay(() => expect(receivedOperations()).toHaveLength(1));
@@ -47,20 +47,20 @@ test('operations go out without waiting for answers, and only the unanswered are
 });
 
 test('an operation unanswered for 15 seconds is resent on a new socket', async () => {
-    await loseAcknowledgement();
+    await loseAcknowledgment();
     await jest.advanceTimersByTimeAsync(15_000);
     await eventually(() => expect(phone.unanswered).toEqual([]));
     expect(receivedOperations()).toHaveLength(2);
 });
 
 test('an operation whose answer was in a lost frame is settled once the gap is noticed', async () => {
-    await loseAcknowledgement();
+    await loseAcknowledgment();
     realtime.broadcast({type: 'update', sessionId, fromVersion: 2, toVersion: 2, events: [], answers: []});
     await eventually(() => expect(phone.unanswered).toEqual([]));
 });
 
 test('an operation that two heartbeats find unanswered is resent', async () => {
-    await loseAcknowledgement();
+    await loseAcknowledgment();
     await sendHeartbeat();
     expect(phone.socketStatus).toBe('live');
     await sendHeartbeat();
@@ -68,7 +68,7 @@ test('an operation that two heartbeats find unanswered is resent', async () => {
 });
 
 test('a replay accepted at a version that the phone has already stored leaves the outbox', async () => {
-    await loseAcknowledgement();
+    await loseAcknowledgment();
     let answerReplay;
     realtime.intercept = (frame, answer) => (frame.type === 'swipe' ? (answerReplay = answer) : answer());
     await phone.restart();
@@ -79,7 +79,7 @@ test('a replay accepted at a version that the phone has already stored leaves th
 });
 
 test('an accepted swipe stays in the outbox until the phone has stored its effect', async () => {
-    await loseAcknowledgement();
+    await loseAcknowledgment();
     await phone.restart({diskFull: true});
     await eventually(() => expect(phone.unanswered).toEqual([]));
     await jest.advanceTimersByTimeAsync(5000);

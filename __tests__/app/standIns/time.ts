@@ -23,7 +23,7 @@ async function poll(check, stepMs) {
     }
 }
 
-/** Retries `check` until it passes, letting the app's clock run, though never as far as a time-out. */
+/** Retries `check` until it passes, letting the app's clock run, though never as far as a timeout. */
 export const eventually = check => poll(check, POLL_MS);
 
 /** Retries `check` until it passes, with the app's clock stopped. */

@@ -54,7 +54,7 @@ test('someone whose email is taken can sign in without typing it again', async (
     await expect(phone.tab('Home')).toBeVisible();
 });
 
-test('a slow server gets a spinner, a time-out at 15 s and Retry', async ({openPhone, server}) => {
+test('a slow server gets a spinner, a timeout at 15 s and Retry', async ({openPhone, server}) => {
     const phone = await openPhone({signedOut: true});
     await phone.page.clock.install();
     await phone.page.route('**/auth/login', () => {});
