@@ -5,7 +5,7 @@ import {droppableAt, progressOf, takeOverAt} from '../../rules/session/standing'
 import {toInstant} from './instants';
 import {blur, toDeadlines, toDecision, toParticipant, toRoster, toSwipe, toTotal} from './sharedParts';
 
-export interface Viewer {
+interface Viewer {
     userId: string;
     blockedIds: ReadonlySet<string>;
 }

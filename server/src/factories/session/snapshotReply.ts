@@ -7,7 +7,7 @@ import {toInstant} from './instants';
 import {toDeadlines, toDecision, toRoster, toSwipe, toTotal} from './sharedParts';
 
 /** What a snapshot holds that the rules have no use for. */
-export interface Surroundings extends MessagePage {
+interface Surroundings extends MessagePage {
     setup: Omit<Session, 'hostId' | 'status' | 'decision' | 'endsAt' | 'takeOverAt' | 'endedAt'>;
     people: Person[];
     candidates: Restaurant[];

@@ -9,7 +9,7 @@ import {add, askToJoin, leave} from './roster';
 import type {SessionState} from './SessionState';
 import {swipe, undo} from './swiping';
 
-export interface Verdict {
+interface Verdict {
     /** The same object when nothing changed, as after a replay. A refused command can still find a session expired. */
     state: SessionState;
     refusal?: Refusal;

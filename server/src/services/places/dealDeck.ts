@@ -19,7 +19,7 @@ export interface Deck {
     coverageGap: CoverageGap | null;
 }
 
-/** The caller checks that the user belongs to the group, if there is one. */
+/** With a group, the deck reflects its past choices, so the caller shows it only to a member. */
 export async function dealDeck(context: Context, groupId: string | null, search: DeckSearch): Promise<Deck> {
     const {db, clock} = context;
     const center = centerOf(search);

@@ -16,6 +16,6 @@ export async function steerSession(
 export async function drawDecision(context: Context, userId: string, sessionId: string): Promise<void> {
     const state = await context.sessions.read(sessionId);
     const members = await findEntrants(context.db.manager, state.groupId, candidateIdsOf(state));
-    const hiddenIds = members.filter(({userId}) => seatOf(state, userId)).flatMap(member => member.hiddenIds);
+    const hiddenIds = members.filter(member => seatOf(state, member.userId)).flatMap(member => member.hiddenIds);
     await steerSession(context, userId, sessionId, {type: 'draw', roll: Math.random(), hiddenIds});
 }

@@ -6,6 +6,7 @@ import type User from '../../entities/User';
 import {toPerson} from '../../factories/personReply';
 import {toRestaurantReply} from '../../factories/restaurantReply';
 import {toSnapshot} from '../../factories/session/snapshotReply';
+import {centerOf} from '../../rules/candidates/centerOf';
 import {notInSession, requireSeat} from '../../rules/session/guards';
 import {candidateIdsOf, participantIdsOf, type SessionState} from '../../rules/session/SessionState';
 import type {Context} from '../Context';
@@ -55,8 +56,7 @@ export async function takeSnapshot(
         throw notInSession();
     }
     const blockedIds = new Set(row.blockedIds);
-    const {centerLat: lat, centerLon: lon} = row;
-    const viewpoint = {now: clock.now(), center: lat === null || lon === null ? undefined : {lat, lon}};
+    const viewpoint = {now: clock.now(), center: centerOf(row)};
     const places = new Map(restaurants.map(place => [place.id, toRestaurantReply(place, viewpoint)]));
     return toSnapshot(state, userId, {
         setup: {
