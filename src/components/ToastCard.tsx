@@ -1,8 +1,9 @@
 import {useEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {useColors} from '../hooks/useColors';
+import {useDropIn} from '../hooks/useDropIn';
 import {useApp} from '../hooks/useScreenContext';
 import type {ShownToast} from '../services/Toasts';
 import {radii, RAISED_SHADOW, spacing, TOUCH_TARGET} from '../styles/theme';
@@ -24,6 +25,7 @@ export default function ToastCard({toast: {id, tone, title, body, destination, s
     const {toasts, router} = useApp();
     const {fill, icon, durationMs} = LOOKS[tone];
     const backgroundColor = useColors()[fill];
+    const dropIn = useDropIn();
     useAnnouncement(seenAt ? undefined : [title, body].join(' '));
     useEffect(() => {
         if (!seenAt) {
@@ -40,7 +42,7 @@ export default function ToastCard({toast: {id, tone, title, body, destination, s
         }
     };
     return (
-        <Animated.View role="alert" entering={FadeInUp.duration(180)}>
+        <Animated.View role="alert" style={dropIn}>
             <Touchable
                 onPress={open}
                 accessibilityHint={destination ? 'Opens it' : 'Dismisses this'}
