@@ -54,7 +54,7 @@ test('a drop never leaves fewer than two, and the dropped can be counted again',
     await waitMinutes(server, 3);
     await expect(ada.button('Go on without Ben, Cy and Dee')).toBeDisabled();
     await ada.screen.getByRole('checkbox', {name: 'Dee'}).click();
-    await ada.tap('Go on without Ben and Cy');
+    await ada.tap('Go on without 2 people');
     await ada.tap('Go on');
     await expectText(ben, "Your swipes aren't being counted");
 
