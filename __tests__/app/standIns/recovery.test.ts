@@ -42,3 +42,18 @@ test('a first snapshot that may predate a change to the group is asked for again
     realtime.broadcast({type: 'group.changed', groupId: group.id});
     await withoutDelay(() => expect(subscriptions()).toHaveLength(2));
 });
+
+test('an ended session that no screen has shown for an hour is no longer fetched at each reconnect', async () => {
+    const {sessions} = phone.scope;
+    const [shown, bygone] = [sessions.get(crypto.randomUUID()), sessions.get(crypto.randomUUID())];
+    const view = phone.viewOf(sessionId);
+    for (const replica of [shown, bygone]) {
+        replica.receiveSnapshot({...view, session: {...view.session, id: replica.id, status: 'ended'}});
+        replica.wantedAt -= 61 * 60_000;
+    }
+    sessions.get(shown.id);
+
+    const send = jest.spyOn(phone.scope.socket, 'send');
+    sessions.receive({type: 'resync', activeSessionIds: []});
+    expect(send.mock.calls.map(([frame]) => frame.sessionId)).toEqual([sessionId, shown.id]);
+});

@@ -26,6 +26,8 @@ export interface ReplicaState {
 /** The phone's copy of one session, kept in step with the server's and stored for offline use. */
 export default class SessionReplica {
     readonly state = createStore<ReplicaState>(() => ({view: null, denial: null}));
+    /** When a screen or the server last named this session. */
+    wantedAt = 0;
     private snapshot: Snapshot | null = null;
     private bookmarks = NO_BOOKMARKS;
     private isAwaitingSnapshot = true;

@@ -3,6 +3,9 @@ import SessionActions from './SessionActions';
 import type {SessionParts} from './SessionParts';
 import SessionReplica, {SESSIONS_FOLDER, storedSessionSchema} from './SessionReplica';
 
+// An app can stay in memory for weeks, and each session that it follows costs a snapshot at every reconnect.
+const FOLLOW_ENDED_FOR_MS = 60 * 60_000;
+
 /** The sessions that this phone follows: every active one of the account, and any that a screen has opened. */
 export default class Sessions {
     private readonly replicas = new Map<string, SessionReplica>();
@@ -34,6 +37,7 @@ export default class Sessions {
             this.replicas.set(sessionId, replica);
             replica.subscribe();
         }
+        replica.wantedAt = Date.now();
         return replica;
     }
 
@@ -45,6 +49,7 @@ export default class Sessions {
         switch (frame.type) {
             case 'ready':
             case 'resync':
+                this.forgetBygones();
                 this.replicas.forEach(replica => replica.subscribe());
                 return frame.activeSessionIds.forEach(sessionId => this.get(sessionId));
             case 'heartbeat':
@@ -70,6 +75,16 @@ export default class Sessions {
 
     close(): void {
         this.replicas.forEach(replica => replica.close());
+    }
+
+    private forgetBygones(): void {
+        for (const replica of this.replicas.values()) {
+            const {view, denial} = replica.state.getState();
+            if ((denial || view?.session.status === 'ended') && Date.now() - replica.wantedAt > FOLLOW_ENDED_FOR_MS) {
+                this.replicas.delete(replica.id);
+                void this.parts.storage.removeItem(SESSIONS_FOLDER + replica.id);
+            }
+        }
     }
 
     /** A session that is still loading, or was denied, may belong to this group too. */
