@@ -52,7 +52,7 @@ test('a drop never leaves fewer than two, and the dropped can be counted again',
     await expect(ada.screen.getByRole('checkbox')).toHaveCount(0);
 
     await waitMinutes(server, 3);
-    await expect(ada.button('Go on without Ben, Cy and Dee')).toBeDisabled();
+    await expect(ada.button('Go on without 3 people')).toBeDisabled();
     await ada.screen.getByRole('checkbox', {name: 'Dee'}).click();
     await ada.tap('Go on without 2 people');
     await ada.tap('Go on');
