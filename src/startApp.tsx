@@ -1,4 +1,4 @@
-import ScreenHost from './components/ScreenHost';
+import ScreenHost from './components/shell/ScreenHost';
 import type {Device} from './definitions/Device';
 import type {ScreenName} from './definitions/Screens';
 import {screens} from './screens';

@@ -6,7 +6,7 @@ import createMemoryDevice from '../../dev/device/createMemoryDevice';
 import MemoryPhone from '../../dev/device/MemoryPhone';
 import AdjustableClock from '../../dev/standIns/AdjustableClock';
 import {createThrowawayDatabase} from '../../dev/support/throwawayDatabase';
-import {matchedPlaces} from '../../src/entities/outcome';
+import {matchedPlaces} from '../../src/entities/session/outcome';
 import {startTestServer} from '../support/testServer';
 import {waitFor} from '../support/waitFor';
 

@@ -1,7 +1,7 @@
 import {Picker} from '@react-native-picker/picker';
 import {ThemeProvider} from '@rneui/themed';
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import PickerRow from '../../src/components/PickerRow';
+import PickerRow from '../../src/components/forms/PickerRow';
 import {themes} from '../../src/styles/theme';
 
 test("on iOS the picker's wheel stays folded until its row is tapped, and follows the theme", () => {

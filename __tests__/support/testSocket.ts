@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {once} from 'node:events';
 import {serverFrameSchema, SOCKET_PATH} from '@noshnod/contract';
 import WebSocket from 'ws';
-import {applyEvent} from '../../src/entities/applyEvent';
+import {applyEvent} from '../../src/entities/session/applyEvent';
 import {waitFor} from './waitFor';
 
 /** A bare socket that keeps every frame, and fails any wait once a frame has strayed from the contract. */

@@ -1,6 +1,6 @@
 import type {Group, RouteReply} from '@noshnod/contract';
-import type {OutboxEntry} from '../../src/entities/OutboxEntry';
-import type {SessionView} from '../../src/entities/SessionView';
+import type {OutboxEntry} from '../../src/entities/session/OutboxEntry';
+import type {SessionView} from '../../src/entities/session/SessionView';
 import type AccountScope from '../../src/services/account/AccountScope';
 import createApp, {type App} from '../../src/services/createApp';
 import type {MemoryDevice} from './createMemoryDevice';

@@ -1,6 +1,6 @@
 import {useEffect} from 'react';
 import {askPermission} from '../services/permissions';
-import {useMe} from './useMe';
+import {useMe} from './account/useMe';
 import {useDevice} from './useScreenContext';
 
 /** For the screens where notifications first matter: once the user has a group, others can start a session. */

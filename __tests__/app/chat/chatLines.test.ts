@@ -1,4 +1,4 @@
-import {chatLines, startsDay, startsRun} from '../../../src/entities/chatLines';
+import {chatLines, startsDay, startsRun} from '../../../src/entities/chat/chatLines';
 
 const message = (senderId, time, clientId = 'one') => ({
     id: 1,

@@ -1,6 +1,6 @@
-import {awaited, droppable} from '../../../src/entities/absences';
-import {outsiders} from '../../../src/entities/roster';
-import {describeAdding} from '../../../src/entities/sessionWords';
+import {awaited, droppable} from '../../../src/entities/session/absences';
+import {outsiders} from '../../../src/entities/session/roster';
+import {describeAdding} from '../../../src/entities/session/sessionWords';
 
 const NOW = Date.parse('2027-01-07T12:00:00Z');
 const seat = (userId, progress, more = {}) => ({

@@ -1,4 +1,4 @@
-import {decisionOfRelease, stackedCards} from '../../../src/entities/cardStack';
+import {decisionOfRelease, stackedCards} from '../../../src/entities/session/cardStack';
 
 test.each([
     ['a slow drag far to the right', 120, 0, 'like'],

@@ -1,6 +1,6 @@
 import {DateTime} from 'luxon';
-import {openStatus, plannedStatus} from '../../../src/entities/openStatus';
-import {weekHours} from '../../../src/entities/weekHours';
+import {openStatus, plannedStatus} from '../../../src/entities/places/openStatus';
+import {weekHours} from '../../../src/entities/places/weekHours';
 
 const timeZone = 'America/Los_Angeles';
 

@@ -1,6 +1,6 @@
-import {nearMatches} from '../../../src/entities/outcome';
-import {sessionNews} from '../../../src/entities/sessionNews';
-import {describeEnd} from '../../../src/entities/sessionWords';
+import {nearMatches} from '../../../src/entities/session/outcome';
+import {sessionNews} from '../../../src/entities/session/sessionNews';
+import {describeEnd} from '../../../src/entities/session/sessionWords';
 import {sessionId, snapshot} from '../standIns/samples';
 
 const matched = {...snapshot, matches: [{restaurantId: 'node/2'}, {restaurantId: 'node/1'}]};

@@ -1,6 +1,6 @@
-import {dishOf, pickFor} from '../../../src/entities/dishes';
-import {decisionText, placeLinks} from '../../../src/entities/placeLinks';
-import {placeFacts, speakPlace, summarizePlace} from '../../../src/entities/placeWords';
+import {dishOf, pickFor} from '../../../src/entities/places/dishes';
+import {decisionText, placeLinks} from '../../../src/entities/places/placeLinks';
+import {placeFacts, speakPlace, summarizePlace} from '../../../src/entities/places/placeWords';
 import {placeTints} from '../../../src/styles/placeTints';
 
 const bare = {

@@ -1,6 +1,6 @@
 import {readInviteCode, webLink} from '@noshnod/contract';
-import {canTakeOver} from '../../../src/entities/absences';
-import {activeSessionOf, describeLeaving, describeMembers, invitationText} from '../../../src/entities/groups';
+import {activeSessionOf, describeLeaving, describeMembers, invitationText} from '../../../src/entities/groups/groups';
+import {canTakeOver} from '../../../src/entities/session/absences';
 
 const groupOf = (names, more = {}) => ({
     name: 'Lunch',

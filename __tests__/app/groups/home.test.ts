@@ -1,5 +1,5 @@
-import {currentSessions, duePrompt} from '../../../src/entities/home';
-import {describeCompany, describeOuting, describeStart} from '../../../src/entities/sessionSummaries';
+import {currentSessions, duePrompt} from '../../../src/entities/groups/home';
+import {describeCompany, describeOuting, describeStart} from '../../../src/entities/groups/sessionSummaries';
 
 // In the zone that the tests run in, as a phone would read them.
 const at = (day, hour) => new Date(2027, 0, day, hour).toISOString();

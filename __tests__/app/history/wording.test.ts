@@ -1,5 +1,5 @@
 import {formatDay} from '../../../src/entities/dates';
-import {describeOutcome} from '../../../src/entities/pastSessions';
+import {describeOutcome} from '../../../src/entities/groups/pastSessions';
 
 const [basil, taqueria] = ['Basil', 'Taqueria'].map(name => ({id: name, name, isSample: false}));
 

@@ -5,7 +5,7 @@ import {eventsBetween, needsSnapshot} from '../../../server/src/factories/sessio
 import {toSnapshot} from '../../../server/src/factories/session/snapshotReply';
 import {applyCommand} from '../../../server/src/rules/session/applyCommand';
 import {seatOf} from '../../../server/src/rules/session/SessionState';
-import {applyEvent} from '../../../src/entities/applyEvent';
+import {applyEvent} from '../../../src/entities/session/applyEvent';
 
 const USERS = ['ada', 'ben', 'cy', 'dee'];
 const PLACES = ['pho', 'pizza', 'tacos'];

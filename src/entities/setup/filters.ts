@@ -1,7 +1,7 @@
 import {cuisineName, type DeckPreview, type DeckSearch, type FilterName, type Units} from '@noshnod/contract';
 import compact from 'lodash/compact';
 import {formatTime} from '../dates';
-import {DIET_NAMES, formatPrice} from '../placeWords';
+import {DIET_NAMES, formatPrice} from '../places/placeWords';
 import {formatDistance} from '../units';
 
 export type Filters = Pick<DeckSearch, FilterName>;

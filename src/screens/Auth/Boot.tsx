@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Logo from '../../../assets/svg/logo.svg';
-import Screen from '../../components/Screen';
+import Screen from '../../components/shell/Screen';
 
 /** Continues the system's launch screen while the stored account is read. */
 export default function AuthBoot(): ReactElement {

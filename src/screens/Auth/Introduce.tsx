@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
-import FormScreen from '../../components/FormScreen';
+import ProfileForm from '../../components/forms/ProfileForm';
 import Inset from '../../components/Inset';
-import ProfileForm from '../../components/ProfileForm';
+import FormScreen from '../../components/shell/FormScreen';
 import Text from '../../components/Text';
-import {useMe} from '../../hooks/useMe';
+import {useMe} from '../../hooks/account/useMe';
 import {useApp} from '../../hooks/useScreenContext';
 import {spacing} from '../../styles/theme';
 

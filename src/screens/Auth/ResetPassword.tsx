@@ -4,13 +4,13 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
-import FormField from '../../components/FormField';
-import FormScreen from '../../components/FormScreen';
+import FormField from '../../components/forms/FormField';
+import PasswordField from '../../components/forms/PasswordField';
 import Inset from '../../components/Inset';
-import PasswordField from '../../components/PasswordField';
+import FormScreen from '../../components/shell/FormScreen';
 import type {ScreenParams} from '../../definitions/Screens';
+import {usePasswordSignIn} from '../../hooks/account/useSignIn';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {usePasswordSignIn} from '../../hooks/useSignIn';
 import EmailField from './parts/EmailField';
 import SupportHint from './parts/SupportHint';
 

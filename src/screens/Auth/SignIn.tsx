@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
-import FormScreen from '../../components/FormScreen';
 import HintBox from '../../components/HintBox';
 import Inset from '../../components/Inset';
-import {useServerConfig} from '../../hooks/useServerConfig';
+import FormScreen from '../../components/shell/FormScreen';
+import {useServerConfig} from '../../hooks/account/useServerConfig';
 import Brand from './parts/Brand';
 import CredentialsForm from './parts/CredentialsForm';
 import ProviderButtons from './parts/ProviderButtons';

@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import FormScreen from '../../components/FormScreen';
+import TextField from '../../components/forms/TextField';
 import IconButton from '../../components/IconButton';
 import Inset from '../../components/Inset';
 import QueryView from '../../components/QueryView';
-import TextField from '../../components/TextField';
-import {usePeopleSearch} from '../../hooks/usePeopleSearch';
+import FormScreen from '../../components/shell/FormScreen';
+import {usePeopleSearch} from '../../hooks/people/usePeopleSearch';
 import SearchResults from './parts/SearchResults';
 
 export default function FriendsSearch(): ReactElement {

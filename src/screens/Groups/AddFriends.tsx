@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import WithGroup from '../../components/WithGroup';
+import WithGroup from '../../components/groups/WithGroup';
 import type {ScreenParams} from '../../definitions/Screens';
 import FriendPicker from './parts/FriendPicker';
 

@@ -5,13 +5,13 @@ import {useForm} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
 import Button from '../../components/Button';
 import ErrorNotice from '../../components/ErrorNotice';
-import FormField from '../../components/FormField';
-import FormScreen from '../../components/FormScreen';
+import FormField from '../../components/forms/FormField';
 import Inset from '../../components/Inset';
+import FormScreen from '../../components/shell/FormScreen';
 import type {ScreenParams} from '../../definitions/Screens';
+import {useEnterGroup} from '../../hooks/groups/useEnterGroup';
 import {useApiMutation} from '../../hooks/useApi';
 import {useDiscardGuard} from '../../hooks/useDiscardGuard';
-import {useEnterGroup} from '../../hooks/useEnterGroup';
 import {typography} from '../../styles/theme';
 
 type Props = ScreenParams['Groups/Join'];

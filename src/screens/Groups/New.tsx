@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import FormScreen from '../../components/FormScreen';
+import FormScreen from '../../components/shell/FormScreen';
+import {useEnterGroup} from '../../hooks/groups/useEnterGroup';
 import {useApiMutation} from '../../hooks/useApi';
-import {useEnterGroup} from '../../hooks/useEnterGroup';
 import NameForm from './parts/NameForm';
 
 export default function GroupsNew(): ReactElement {

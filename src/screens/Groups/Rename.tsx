@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import FormScreen from '../../components/FormScreen';
-import WithGroup from '../../components/WithGroup';
+import WithGroup from '../../components/groups/WithGroup';
+import FormScreen from '../../components/shell/FormScreen';
 import type {ScreenParams} from '../../definitions/Screens';
 import {useApiMutation} from '../../hooks/useApi';
 import {useNavigation} from '../../hooks/useNavigation';

@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import EmptyState from '../../components/EmptyState';
-import ListScreen from '../../components/ListScreen';
+import PastSessionRow from '../../components/groups/PastSessionRow';
 import NextPage from '../../components/NextPage';
-import PastSessionRow from '../../components/PastSessionRow';
+import ListScreen from '../../components/shell/ListScreen';
 import type {ScreenParams} from '../../definitions/Screens';
-import {useGroup} from '../../hooks/useGroups';
+import {useGroup} from '../../hooks/groups/useGroups';
+import {usePastSessions} from '../../hooks/groups/usePastSessions';
 import {useNow} from '../../hooks/useNow';
-import {usePastSessions} from '../../hooks/usePastSessions';
 import {useTitle} from '../../hooks/useTopBar';
 
 type Props = ScreenParams['History/Group'];

@@ -2,10 +2,10 @@ import {useQueryClient} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
-import ListScreen from '../../components/ListScreen';
-import PastSessions from '../../components/PastSessions';
+import PastSessions from '../../components/groups/PastSessions';
 import SectionTitle from '../../components/SectionTitle';
-import {useGroups} from '../../hooks/useGroups';
+import ListScreen from '../../components/shell/ListScreen';
+import {useGroups} from '../../hooks/groups/useGroups';
 import {useNavigation} from '../../hooks/useNavigation';
 
 const SESSIONS_PER_GROUP = 4;

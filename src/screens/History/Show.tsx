@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import EmptyState from '../../components/EmptyState';
-import MatchList from '../../components/MatchList';
+import MatchList from '../../components/places/MatchList';
 import QueryView from '../../components/QueryView';
-import ScrollScreen from '../../components/ScrollScreen';
+import ScrollScreen from '../../components/shell/ScrollScreen';
 import type {ScreenParams} from '../../definitions/Screens';
 import {useApiQuery} from '../../hooks/useApi';
 import {useNavigation} from '../../hooks/useNavigation';

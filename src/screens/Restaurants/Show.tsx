@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import Inset from '../../components/Inset';
-import ScrollScreen from '../../components/ScrollScreen';
 import SectionTitle from '../../components/SectionTitle';
+import ScrollScreen from '../../components/shell/ScrollScreen';
 import Text from '../../components/Text';
 import type {ScreenParams} from '../../definitions/Screens';
 import Header from './parts/Header';

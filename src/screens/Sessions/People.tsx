@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import type {ScreenParams} from '../../definitions/Screens';
-import {useDecisionReveal} from '../../hooks/useDecisionReveal';
-import {useSession} from '../../hooks/useSession';
+import {useDecisionReveal} from '../../hooks/session/useDecisionReveal';
+import {useSession} from '../../hooks/session/useSession';
 import Roster from './people/Roster';
 import Unavailable from './show/Unavailable';
 

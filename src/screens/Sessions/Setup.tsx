@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import WithGroup from '../../components/WithGroup';
+import WithGroup from '../../components/groups/WithGroup';
 import type {ScreenParams} from '../../definitions/Screens';
 import {draftOfSession, newDraft} from '../../entities/setup/SetupDraft';
 import {useNow} from '../../hooks/useNow';

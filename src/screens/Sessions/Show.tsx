@@ -1,10 +1,10 @@
 import {useState, type ReactElement} from 'react';
-import Screen from '../../components/Screen';
+import Screen from '../../components/shell/Screen';
 import type {ScreenParams} from '../../definitions/Screens';
-import {useDecisionReveal} from '../../hooks/useDecisionReveal';
+import {useDecisionReveal} from '../../hooks/session/useDecisionReveal';
+import {useSession} from '../../hooks/session/useSession';
+import {useSessionTopBar} from '../../hooks/session/useSessionTopBar';
 import {useNotificationPrompt} from '../../hooks/useNotificationPrompt';
-import {useSession} from '../../hooks/useSession';
-import {useSessionTopBar} from '../../hooks/useSessionTopBar';
 import ChatPanel from './chat/ChatPanel';
 import DeckPanel from './deck/DeckPanel';
 import MatchesPanel from './matches/MatchesPanel';

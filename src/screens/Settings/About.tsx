@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Logo from '../../../assets/svg/logo.svg';
 import Inset from '../../components/Inset';
-import ScrollScreen from '../../components/ScrollScreen';
 import SectionTitle from '../../components/SectionTitle';
+import ScrollScreen from '../../components/shell/ScrollScreen';
 import Text from '../../components/Text';
 import {supportLink} from '../../entities/supportLink';
+import {useServerConfig} from '../../hooks/account/useServerConfig';
 import {useDevice} from '../../hooks/useScreenContext';
-import {useServerConfig} from '../../hooks/useServerConfig';
 import {spacing} from '../../styles/theme';
 import LinkRow from './parts/LinkRow';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import EmptyState from '../../components/EmptyState';
-import ListScreen from '../../components/ListScreen';
+import ListScreen from '../../components/shell/ListScreen';
 import {useApiQuery} from '../../hooks/useApi';
 import BlockedRow from './parts/BlockedRow';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import FormScreen from '../../components/FormScreen';
-import ProfileForm from '../../components/ProfileForm';
+import ProfileForm from '../../components/forms/ProfileForm';
+import FormScreen from '../../components/shell/FormScreen';
 import {useNavigation} from '../../hooks/useNavigation';
 
 export default function SettingsProfile(): ReactElement {

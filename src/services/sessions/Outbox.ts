@@ -1,7 +1,7 @@
 import type {Answer, Operation, ServerFrame} from '@noshnod/contract';
 import sortBy from 'lodash/sortBy';
 import {createStore} from 'zustand/vanilla';
-import {isReflectedIn, outboxEntrySchema, type OutboxEntry} from '../../entities/OutboxEntry';
+import {isReflectedIn, outboxEntrySchema, type OutboxEntry} from '../../entities/session/OutboxEntry';
 import type AccountStorage from '../account/AccountStorage';
 import type Socket from '../api/Socket';
 import type RefusalNotices from './RefusalNotices';

@@ -1,7 +1,7 @@
 import {messageTextSchema, type Restaurant, type Swipe} from '@noshnod/contract';
 import {nanoid} from 'nanoid/non-secure';
-import {topCardIds} from '../../entities/deck';
-import type {SessionView} from '../../entities/SessionView';
+import {topCardIds} from '../../entities/session/deck';
+import type {SessionView} from '../../entities/session/SessionView';
 import type Outbox from './Outbox';
 import type SessionReplica from './SessionReplica';
 

@@ -4,11 +4,17 @@ import throttle from 'lodash/throttle';
 import {z} from 'zod';
 import {createStore} from 'zustand/vanilla';
 import {shallow} from 'zustand/vanilla/shallow';
-import {applyEvent} from '../../entities/applyEvent';
-import {keepOlderPages, newestPage} from '../../entities/chat';
-import {topCardIds} from '../../entities/deck';
-import {sessionNews} from '../../entities/sessionNews';
-import {bookmarksSchema, deriveView, NO_BOOKMARKS, type Bookmarks, type SessionView} from '../../entities/SessionView';
+import {keepOlderPages, newestPage} from '../../entities/chat/messages';
+import {applyEvent} from '../../entities/session/applyEvent';
+import {topCardIds} from '../../entities/session/deck';
+import {sessionNews} from '../../entities/session/sessionNews';
+import {
+    bookmarksSchema,
+    deriveView,
+    NO_BOOKMARKS,
+    type Bookmarks,
+    type SessionView,
+} from '../../entities/session/SessionView';
 import type {SessionParts} from './SessionParts';
 
 export const SESSIONS_FOLDER = 'sessions/';

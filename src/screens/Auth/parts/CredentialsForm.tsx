@@ -5,10 +5,10 @@ import {useForm} from 'react-hook-form';
 import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import ErrorNotice from '../../../components/ErrorNotice';
+import PasswordField from '../../../components/forms/PasswordField';
 import Inset from '../../../components/Inset';
-import PasswordField from '../../../components/PasswordField';
+import {usePasswordSignIn} from '../../../hooks/account/useSignIn';
 import {useNavigation} from '../../../hooks/useNavigation';
-import {usePasswordSignIn} from '../../../hooks/useSignIn';
 import EmailField from './EmailField';
 
 interface Props {

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {FieldValues} from 'react-hook-form';
-import FormField, {type Props as FormFieldProps} from '../../../components/FormField';
+import FormField, {type Props as FormFieldProps} from '../../../components/forms/FormField';
 
 type Props<Values extends FieldValues, Parsed> = Omit<FormFieldProps<Values, Parsed>, 'label'>;
 

@@ -6,7 +6,7 @@ import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
 import Inset from '../../../components/Inset';
 import Text from '../../../components/Text';
-import {useSocialSignIn} from '../../../hooks/useSignIn';
+import {useSocialSignIn} from '../../../hooks/account/useSignIn';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

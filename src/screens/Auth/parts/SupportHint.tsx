@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import HintBox from '../../../components/HintBox';
 import {supportLink} from '../../../entities/supportLink';
+import {useServerConfig} from '../../../hooks/account/useServerConfig';
 import {useHandOff} from '../../../hooks/useHandOff';
-import {useServerConfig} from '../../../hooks/useServerConfig';
 
 export default function SupportHint(): ReactElement {
     const contact = useServerConfig().data?.supportContact ?? 'support';

@@ -2,8 +2,8 @@ import type {Relation, RouteReply} from '@noshnod/contract';
 import type {ReactNode} from 'react';
 import EmptyState from '../../../components/EmptyState';
 import {countOf} from '../../../entities/wording';
+import {usePersonMenu} from '../../../hooks/people/usePersonMenu';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {usePersonMenu} from '../../../hooks/usePersonMenu';
 import PersonRow from './PersonRow';
 
 type Props = RouteReply<'searchUsers'>;

@@ -2,8 +2,8 @@ import type {SessionSummary} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import HintBox from '../../../components/HintBox';
+import {useMe} from '../../../hooks/account/useMe';
 import {useApiAction} from '../../../hooks/useApi';
-import {useMe} from '../../../hooks/useMe';
 
 interface Props {
     session: SessionSummary;

@@ -4,16 +4,16 @@ import {FlatList} from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
-import Footer from '../../../components/Footer';
 import HintBox from '../../../components/HintBox';
 import Inset from '../../../components/Inset';
 import ListRow from '../../../components/ListRow';
 import QueryView from '../../../components/QueryView';
-import Screen from '../../../components/Screen';
-import ScrollScreen from '../../../components/ScrollScreen';
-import {seatsLeft} from '../../../entities/groups';
+import Footer from '../../../components/shell/Footer';
+import Screen from '../../../components/shell/Screen';
+import ScrollScreen from '../../../components/shell/ScrollScreen';
+import {seatsLeft} from '../../../entities/groups/groups';
 import {countOf} from '../../../entities/wording';
-import {useFriendPicker} from '../../../hooks/useFriendPicker';
+import {useFriendPicker} from '../../../hooks/groups/useFriendPicker';
 import NobodyToInvite from './NobodyToInvite';
 
 interface Props {

@@ -7,8 +7,8 @@ import HintBox from '../../../components/HintBox';
 import IconButton from '../../../components/IconButton';
 import Panel from '../../../components/Panel';
 import Text from '../../../components/Text';
-import {seatsLeft} from '../../../entities/groups';
-import {useInvitation} from '../../../hooks/useInvitation';
+import {seatsLeft} from '../../../entities/groups/groups';
+import {useInvitation} from '../../../hooks/groups/useInvitation';
 import InviteQrCode from './InviteQrCode';
 
 interface Props {

@@ -6,12 +6,12 @@ import Emblem from '../../../components/Emblem';
 import ListRow from '../../../components/ListRow';
 import Pill from '../../../components/Pill';
 import SectionTitle from '../../../components/SectionTitle';
-import {seatsLeft} from '../../../entities/groups';
+import {seatsLeft} from '../../../entities/groups/groups';
 import {countOf} from '../../../entities/wording';
-import {useGroupActions} from '../../../hooks/useGroupActions';
-import {useMe} from '../../../hooks/useMe';
+import {useMe} from '../../../hooks/account/useMe';
+import {useGroupActions} from '../../../hooks/groups/useGroupActions';
+import {usePersonMenu} from '../../../hooks/people/usePersonMenu';
 import {useNavigation} from '../../../hooks/useNavigation';
-import {usePersonMenu} from '../../../hooks/usePersonMenu';
 
 interface Props {
     group: Group;

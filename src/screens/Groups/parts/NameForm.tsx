@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 import Button from '../../../components/Button';
 import ErrorNotice from '../../../components/ErrorNotice';
-import FormField from '../../../components/FormField';
+import FormField from '../../../components/forms/FormField';
 import Inset from '../../../components/Inset';
 import {useDiscardGuard} from '../../../hooks/useDiscardGuard';
 

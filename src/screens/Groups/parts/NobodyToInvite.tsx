@@ -2,7 +2,7 @@ import type {Group} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import {useInvitation} from '../../../hooks/useInvitation';
+import {useInvitation} from '../../../hooks/groups/useInvitation';
 import {useNavigation} from '../../../hooks/useNavigation';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {Group} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import ListRow from '../../../components/ListRow';
-import {useGroupActions} from '../../../hooks/useGroupActions';
+import {useGroupActions} from '../../../hooks/groups/useGroupActions';
 import {useNavigation} from '../../../hooks/useNavigation';
 
 interface Props {

@@ -4,14 +4,14 @@ import {View} from 'react-native';
 import Button from '../../../components/Button';
 import HintBox from '../../../components/HintBox';
 import Text from '../../../components/Text';
-import {canTakeOver} from '../../../entities/absences';
-import {memberName} from '../../../entities/groups';
+import {memberName} from '../../../entities/groups/groups';
+import {canTakeOver} from '../../../entities/session/absences';
 import {listOf} from '../../../entities/wording';
-import {useEndSession} from '../../../hooks/useEndSession';
-import {useMe} from '../../../hooks/useMe';
+import {useMe} from '../../../hooks/account/useMe';
+import {useEndSession} from '../../../hooks/session/useEndSession';
+import {useSession} from '../../../hooks/session/useSession';
 import {useNavigation} from '../../../hooks/useNavigation';
 import {useNow} from '../../../hooks/useNow';
-import {useSession} from '../../../hooks/useSession';
 
 interface Props {
     group: Group;

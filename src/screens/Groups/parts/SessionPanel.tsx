@@ -1,13 +1,13 @@
 import type {Group, SessionSummary} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import CuisineArt from '../../../components/CuisineArt';
 import Panel from '../../../components/Panel';
 import PanelHeader from '../../../components/PanelHeader';
 import Pill from '../../../components/Pill';
-import {memberName} from '../../../entities/groups';
-import {describeOuting, describeStart} from '../../../entities/sessionSummaries';
-import {useMe} from '../../../hooks/useMe';
+import CuisineArt from '../../../components/places/CuisineArt';
+import {memberName} from '../../../entities/groups/groups';
+import {describeOuting, describeStart} from '../../../entities/groups/sessionSummaries';
+import {useMe} from '../../../hooks/account/useMe';
 import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../styles/theme';
 import AskToJoin from './AskToJoin';

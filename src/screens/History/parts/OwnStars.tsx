@@ -1,9 +1,9 @@
 import type {Restaurant} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import StarRating from '../../../components/StarRating';
+import StarRating from '../../../components/places/StarRating';
 import Text from '../../../components/Text';
-import {useOwnRating} from '../../../hooks/useOwnRating';
+import {useOwnRating} from '../../../hooks/places/useOwnRating';
 
 interface Props {
     place: Restaurant;

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View, type ViewStyle} from 'react-native';
-import CuisineArt from '../../../components/CuisineArt';
+import CuisineArt from '../../../components/places/CuisineArt';
 import {radii, RAISED_SHADOW, spacing} from '../../../styles/theme';
 
 /** A glimpse of the deck, for someone who has never seen one. */

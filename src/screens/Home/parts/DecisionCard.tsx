@@ -1,10 +1,10 @@
 import type {RestaurantLabel, SessionSummary} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import CuisineArt from '../../../components/CuisineArt';
 import Icon from '../../../components/Icon';
 import Panel from '../../../components/Panel';
 import PanelHeader from '../../../components/PanelHeader';
-import {describeCompany} from '../../../entities/sessionSummaries';
+import CuisineArt from '../../../components/places/CuisineArt';
+import {describeCompany} from '../../../entities/groups/sessionSummaries';
 import {useNavigation} from '../../../hooks/useNavigation';
 
 interface Props {

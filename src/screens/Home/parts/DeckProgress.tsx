@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import Pill from '../../../components/Pill';
 import Text from '../../../components/Text';
-import {unreadCount} from '../../../entities/chat';
-import {deckSize} from '../../../entities/deck';
-import type {SessionView} from '../../../entities/SessionView';
+import {unreadCount} from '../../../entities/chat/messages';
+import {deckSize} from '../../../entities/session/deck';
+import type {SessionView} from '../../../entities/session/SessionView';
 import {countOf} from '../../../entities/wording';
 import {radii, spacing} from '../../../styles/theme';
 

@@ -4,9 +4,9 @@ import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import Pill from '../../../components/Pill';
 import SectionTitle from '../../../components/SectionTitle';
-import {activeSessionOf, describeMembers} from '../../../entities/groups';
-import {useGroupMenu} from '../../../hooks/useGroupMenu';
-import {useMe} from '../../../hooks/useMe';
+import {activeSessionOf, describeMembers} from '../../../entities/groups/groups';
+import {useMe} from '../../../hooks/account/useMe';
+import {useGroupMenu} from '../../../hooks/groups/useGroupMenu';
 import {useNavigation} from '../../../hooks/useNavigation';
 
 interface Props {

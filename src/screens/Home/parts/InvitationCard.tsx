@@ -5,8 +5,8 @@ import Button from '../../../components/Button';
 import ButtonRow from '../../../components/ButtonRow';
 import Panel from '../../../components/Panel';
 import PanelHeader from '../../../components/PanelHeader';
+import {useEnterGroup} from '../../../hooks/groups/useEnterGroup';
 import {useApiAction} from '../../../hooks/useApi';
-import {useEnterGroup} from '../../../hooks/useEnterGroup';
 
 interface Props {
     invitation: Invitation;

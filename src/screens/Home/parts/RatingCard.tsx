@@ -1,12 +1,12 @@
 import type {RatingPrompt} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import CuisineArt from '../../../components/CuisineArt';
 import IconButton from '../../../components/IconButton';
 import Panel from '../../../components/Panel';
 import PanelHeader from '../../../components/PanelHeader';
-import StarRating from '../../../components/StarRating';
-import {describeCompany} from '../../../entities/sessionSummaries';
+import CuisineArt from '../../../components/places/CuisineArt';
+import StarRating from '../../../components/places/StarRating';
+import {describeCompany} from '../../../entities/groups/sessionSummaries';
 import {useApiAction} from '../../../hooks/useApi';
 import {useApp} from '../../../hooks/useScreenContext';
 import {spacing} from '../../../styles/theme';

@@ -2,14 +2,14 @@ import type {SessionSummary} from '@noshnod/contract';
 import {makeStyles} from '@rneui/themed';
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
-import CuisineArt from '../../../components/CuisineArt';
 import Icon from '../../../components/Icon';
 import Panel from '../../../components/Panel';
 import PanelHeader from '../../../components/PanelHeader';
+import CuisineArt from '../../../components/places/CuisineArt';
 import Text from '../../../components/Text';
-import {describeOuting} from '../../../entities/sessionSummaries';
+import {describeOuting} from '../../../entities/groups/sessionSummaries';
+import {useSession} from '../../../hooks/session/useSession';
 import {useNavigation} from '../../../hooks/useNavigation';
-import {useSession} from '../../../hooks/useSession';
 import {radii, spacing, TOUCH_TARGET} from '../../../styles/theme';
 import DeckProgress from './DeckProgress';
 

@@ -6,8 +6,8 @@ import Inset from '../../../components/Inset';
 import Panel from '../../../components/Panel';
 import SectionTitle from '../../../components/SectionTitle';
 import Text from '../../../components/Text';
-import {useGroupActions} from '../../../hooks/useGroupActions';
-import {useMe} from '../../../hooks/useMe';
+import {useMe} from '../../../hooks/account/useMe';
+import {useGroupActions} from '../../../hooks/groups/useGroupActions';
 
 interface Props {
     person: Person;

@@ -1,9 +1,9 @@
 import type {Restaurant} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import ListRow from '../../../components/ListRow';
-import type {SessionView} from '../../../entities/SessionView';
-import {describeSupport} from '../../../entities/sessionWords';
-import {useDecide} from '../../../hooks/useDecide';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {describeSupport} from '../../../entities/session/sessionWords';
+import {useDecide} from '../../../hooks/session/useDecide';
 
 interface Props {
     view: SessionView;

@@ -2,8 +2,8 @@ import type {Restaurant} from '@noshnod/contract';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Inset from '../../../components/Inset';
-import PlaceButtons from '../../../components/PlaceButtons';
-import PlaceCard from '../../../components/PlaceCard';
+import PlaceButtons from '../../../components/places/PlaceButtons';
+import PlaceCard from '../../../components/places/PlaceCard';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

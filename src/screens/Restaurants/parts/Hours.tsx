@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Inset from '../../../components/Inset';
 import Text from '../../../components/Text';
-import {weekHours} from '../../../entities/weekHours';
+import {weekHours} from '../../../entities/places/weekHours';
 import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../styles/theme';
 

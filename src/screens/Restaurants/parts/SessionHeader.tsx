@@ -1,9 +1,9 @@
 import type {Restaurant} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import {likesOn} from '../../../entities/outcome';
-import {isActiveHost} from '../../../entities/roster';
-import {useDecisionReveal} from '../../../hooks/useDecisionReveal';
-import {useSession} from '../../../hooks/useSession';
+import {likesOn} from '../../../entities/session/outcome';
+import {isActiveHost} from '../../../entities/session/roster';
+import {useDecisionReveal} from '../../../hooks/session/useDecisionReveal';
+import {useSession} from '../../../hooks/session/useSession';
 import GoHere from './GoHere';
 import Header from './Header';
 

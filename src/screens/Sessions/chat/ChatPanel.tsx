@@ -3,11 +3,11 @@ import {useMemo, useRef, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import EmptyState from '../../../components/EmptyState';
-import Footer from '../../../components/Footer';
+import Footer from '../../../components/shell/Footer';
 import Text from '../../../components/Text';
-import {chatLines} from '../../../entities/chatLines';
-import type {SessionView} from '../../../entities/SessionView';
-import {useReadChat} from '../../../hooks/useReadChat';
+import {chatLines} from '../../../entities/chat/chatLines';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useReadChat} from '../../../hooks/chat/useReadChat';
 import Composer from './Composer';
 import MessageList from './MessageList';
 

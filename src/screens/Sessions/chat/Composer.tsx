@@ -4,9 +4,9 @@ import type {ReactElement} from 'react';
 import {TextInput, View} from 'react-native';
 import IconButton from '../../../components/IconButton';
 import Text, {LARGEST_TEXT_SCALE} from '../../../components/Text';
+import {useMessageDraft} from '../../../hooks/chat/useMessageDraft';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useColors} from '../../../hooks/useColors';
-import {useMessageDraft} from '../../../hooks/useMessageDraft';
 import {radii, spacing, TOUCH_TARGET, typography} from '../../../styles/theme';
 
 interface Props {

@@ -3,9 +3,9 @@ import {StyleSheet, View} from 'react-native';
 import Button from '../../../components/Button';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
-import type {ChatLine} from '../../../entities/chatLines';
+import type {ChatLine} from '../../../entities/chat/chatLines';
+import {useSessionActions} from '../../../hooks/session/useSession';
 import {useConfirm, type Question} from '../../../hooks/useConfirm';
-import {useSessionActions} from '../../../hooks/useSession';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

@@ -3,10 +3,10 @@ import type {Person} from '@noshnod/contract';
 import {memo, useMemo, type ReactElement, type Ref} from 'react';
 import {StyleSheet} from 'react-native';
 import NextPage from '../../../components/NextPage';
-import type {ChatLine} from '../../../entities/chatLines';
-import {findPerson} from '../../../entities/roster';
+import type {ChatLine} from '../../../entities/chat/chatLines';
+import {findPerson} from '../../../entities/session/roster';
+import {useOlderMessages} from '../../../hooks/chat/useOlderMessages';
 import {useNow} from '../../../hooks/useNow';
-import {useOlderMessages} from '../../../hooks/useOlderMessages';
 import {spacing} from '../../../styles/theme';
 import MessageRow from './MessageRow';
 

@@ -3,12 +3,12 @@ import type {ReactElement} from 'react';
 import ListRow from '../../../components/ListRow';
 import Pill from '../../../components/Pill';
 import type {SessionPanel} from '../../../definitions/Screens';
-import {unreadCount} from '../../../entities/chat';
+import {unreadCount} from '../../../entities/chat/messages';
 import {formatTime} from '../../../entities/dates';
-import {isRatable} from '../../../entities/outcome';
-import {isActiveHost} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
-import {useEndSession} from '../../../hooks/useEndSession';
+import {isRatable} from '../../../entities/session/outcome';
+import {isActiveHost} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useEndSession} from '../../../hooks/session/useEndSession';
 import {useNavigation} from '../../../hooks/useNavigation';
 
 interface Props {

@@ -1,8 +1,8 @@
 import {memo, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import Animated from 'react-native-reanimated';
-import type {CardPosition} from '../../../entities/cardStack';
-import {useCardMotion} from '../../../hooks/useCardMotion';
+import type {CardPosition} from '../../../entities/session/cardStack';
+import {useCardMotion} from '../../../hooks/session/useCardMotion';
 import CardFace, {type Props as FaceProps} from './CardFace';
 
 interface Props extends Omit<FaceProps, 'motion'> {

@@ -2,10 +2,10 @@ import type {Restaurant} from '@noshnod/contract';
 import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {GestureDetector} from 'react-native-gesture-handler';
-import PlaceCard from '../../../components/PlaceCard';
-import {useCardGesture} from '../../../hooks/useCardGesture';
-import type {CardMotion} from '../../../hooks/useCardMotion';
-import type {DeckActions} from '../../../hooks/useDeck';
+import PlaceCard from '../../../components/places/PlaceCard';
+import {useCardGesture} from '../../../hooks/session/useCardGesture';
+import type {CardMotion} from '../../../hooks/session/useCardMotion';
+import type {DeckActions} from '../../../hooks/session/useDeck';
 import Stamp from './Stamp';
 
 export interface Props {

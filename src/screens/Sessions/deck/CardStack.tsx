@@ -1,9 +1,9 @@
 import {useDeferredValue, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {stackedCards} from '../../../entities/cardStack';
-import type {SessionView} from '../../../entities/SessionView';
-import {useCardAccessibility} from '../../../hooks/useCardAccessibility';
-import type {DeckActions} from '../../../hooks/useDeck';
+import {stackedCards} from '../../../entities/session/cardStack';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useCardAccessibility} from '../../../hooks/session/useCardAccessibility';
+import type {DeckActions} from '../../../hooks/session/useDeck';
 import {spacing} from '../../../styles/theme';
 import Card from './Card';
 

@@ -3,7 +3,7 @@ import {makeStyles} from '@rneui/themed';
 import {memo, type ReactElement} from 'react';
 import {View} from 'react-native';
 import IconButton from '../../../components/IconButton';
-import type {DeckActions} from '../../../hooks/useDeck';
+import type {DeckActions} from '../../../hooks/session/useDeck';
 import {useMenu} from '../../../hooks/useMenu';
 import {spacing} from '../../../styles/theme';
 

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
-import {deckSize} from '../../../entities/deck';
-import type {SessionView} from '../../../entities/SessionView';
-import {useDeck} from '../../../hooks/useDeck';
+import {deckSize} from '../../../entities/session/deck';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useDeck} from '../../../hooks/session/useDeck';
 import RosterStrip from '../show/RosterStrip';
 import CardStack from './CardStack';
 import Closed from './Closed';

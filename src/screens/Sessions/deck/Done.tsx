@@ -1,12 +1,12 @@
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import {awaited} from '../../../entities/absences';
-import {namesOf} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
-import {chooserName} from '../../../entities/sessionWords';
+import {awaited} from '../../../entities/session/absences';
+import {namesOf} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {chooserName} from '../../../entities/session/sessionWords';
+import {useRosterActions} from '../../../hooks/session/useRosterActions';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useRosterActions} from '../../../hooks/useRosterActions';
 
 interface Props {
     view: SessionView;

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import Button from '../../../components/Button';
 import EmptyState from '../../../components/EmptyState';
-import {isActiveHost} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
-import {explainEmptyDeck} from '../../../entities/sessionWords';
+import {isActiveHost} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {explainEmptyDeck} from '../../../entities/session/sessionWords';
 import {useNavigation} from '../../../hooks/useNavigation';
 
 interface Props {

@@ -1,10 +1,10 @@
 import {useMemo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Text from '../../../components/Text';
-import {deckSize} from '../../../entities/deck';
-import {MEAL_NAMES} from '../../../entities/placeWords';
-import type {SessionView} from '../../../entities/SessionView';
-import {describeEnd} from '../../../entities/sessionWords';
+import {MEAL_NAMES} from '../../../entities/places/placeWords';
+import {deckSize} from '../../../entities/session/deck';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {describeEnd} from '../../../entities/session/sessionWords';
 import {useNow} from '../../../hooks/useNow';
 import {spacing} from '../../../styles/theme';
 

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import Animated, {interpolate, useAnimatedStyle, type SharedValue} from 'react-native-reanimated';
 import Icon from '../../../components/Icon';
 import Text from '../../../components/Text';
-import {DECIDING_DISTANCE} from '../../../entities/cardStack';
+import {DECIDING_DISTANCE} from '../../../entities/session/cardStack';
 import {useColors} from '../../../hooks/useColors';
 import {radii, spacing} from '../../../styles/theme';
 

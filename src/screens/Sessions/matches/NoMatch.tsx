@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import EmptyState from '../../../components/EmptyState';
 import HintBox from '../../../components/HintBox';
 import Inset from '../../../components/Inset';
-import type {SessionView} from '../../../entities/SessionView';
-import {chooserName} from '../../../entities/sessionWords';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {chooserName} from '../../../entities/session/sessionWords';
 
 interface Props {
     view: SessionView;

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import SectionTitle from '../../../components/SectionTitle';
-import {isActiveHost, namesOf} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
+import {isActiveHost, namesOf} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
 import ParticipantRow from './ParticipantRow';
 
 interface Props {

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import SectionTitle from '../../../components/SectionTitle';
-import {isActiveHost, outsiders} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
-import {useGroup} from '../../../hooks/useGroups';
+import {isActiveHost, outsiders} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useGroup} from '../../../hooks/groups/useGroups';
 
 interface Props {
     view: SessionView;

@@ -3,9 +3,9 @@ import type {ComponentProps, ReactElement} from 'react';
 import Avatar from '../../../components/Avatar';
 import ListRow from '../../../components/ListRow';
 import Pill from '../../../components/Pill';
-import {STANDING_NAMES} from '../../../entities/absences';
-import {findPerson} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
+import {STANDING_NAMES} from '../../../entities/session/absences';
+import {findPerson} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
 
 interface Props extends Pick<ComponentProps<typeof ListRow>, 'button' | 'indicator' | 'isChecked' | 'onPress'> {
     view: SessionView;

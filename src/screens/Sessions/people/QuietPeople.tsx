@@ -5,9 +5,9 @@ import Button from '../../../components/Button';
 import Inset from '../../../components/Inset';
 import SectionTitle from '../../../components/SectionTitle';
 import Text from '../../../components/Text';
-import {mostDroppable} from '../../../entities/absences';
-import {namesOf} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
+import {mostDroppable} from '../../../entities/session/absences';
+import {namesOf} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
 import ParticipantRow from './ParticipantRow';
 
 interface Props {

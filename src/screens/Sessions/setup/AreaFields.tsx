@@ -1,14 +1,14 @@
 import type {AreaKind} from '@noshnod/contract';
 import {useState, type ReactElement} from 'react';
 import Button from '../../../components/Button';
+import Segments from '../../../components/forms/Segments';
 import Icon from '../../../components/Icon';
 import Inset from '../../../components/Inset';
 import PermissionNotice from '../../../components/PermissionNotice';
-import Segments from '../../../components/Segments';
 import Text from '../../../components/Text';
 import {choicesOf} from '../../../entities/Choice';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import {usePermission} from '../../../hooks/usePermission';
-import {useSetupField} from '../../../hooks/useSetupField';
 import AreaBox from './AreaBox';
 import AreaSearch from './AreaSearch';
 import CurrentLocation from './CurrentLocation';

@@ -2,12 +2,12 @@ import {limits, type Area} from '@noshnod/contract';
 import {useEffect, useState, type ReactElement} from 'react';
 import {ActivityIndicator, StyleSheet} from 'react-native';
 import ErrorNotice from '../../../components/ErrorNotice';
+import TextField from '../../../components/forms/TextField';
 import Inset from '../../../components/Inset';
 import ListRow from '../../../components/ListRow';
-import TextField from '../../../components/TextField';
 import {countOf} from '../../../entities/wording';
+import {useAreaSuggestions} from '../../../hooks/setup/useAreaSuggestions';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useAreaSuggestions} from '../../../hooks/useAreaSuggestions';
 import {useColors} from '../../../hooks/useColors';
 import {spacing} from '../../../styles/theme';
 

@@ -1,10 +1,10 @@
 import {limits, type DeckPreview} from '@noshnod/contract';
 import {useState, type ReactElement} from 'react';
 import Button from '../../../components/Button';
-import TextField from '../../../components/TextField';
+import TextField from '../../../components/forms/TextField';
 import {commonOrChosen, cuisineChoices, searchCuisines} from '../../../entities/setup/cuisineChoices';
 import {FILTER_TITLES} from '../../../entities/setup/filters';
-import {useSetupField} from '../../../hooks/useSetupField';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import Chips from './Chips';
 import FilterGroup from './FilterGroup';
 

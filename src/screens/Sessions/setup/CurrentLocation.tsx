@@ -3,9 +3,9 @@ import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import Button from '../../../components/Button';
 import HintBox from '../../../components/HintBox';
+import {useLocationFix} from '../../../hooks/setup/useLocationFix';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useColors} from '../../../hooks/useColors';
-import {useLocationFix} from '../../../hooks/useLocationFix';
 import AreaBox from './AreaBox';
 
 interface Props {

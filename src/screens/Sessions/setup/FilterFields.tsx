@@ -1,13 +1,13 @@
 import type {DeckPreview} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import PickerRow from '../../../components/PickerRow';
-import SwitchRow from '../../../components/SwitchRow';
+import PickerRow from '../../../components/forms/PickerRow';
+import SwitchRow from '../../../components/forms/SwitchRow';
 import {choicesOf} from '../../../entities/Choice';
-import {DIET_NAMES, formatPrice} from '../../../entities/placeWords';
+import {DIET_NAMES, formatPrice} from '../../../entities/places/placeWords';
 import {maxDistanceChoices} from '../../../entities/setup/distances';
 import {FILTER_TITLES, formatMinRating, warnOfUnknown} from '../../../entities/setup/filters';
-import {useUnits} from '../../../hooks/useMe';
-import {useSetupField} from '../../../hooks/useSetupField';
+import {useUnits} from '../../../hooks/account/useMe';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import Chips from './Chips';
 import CuisineFilter from './CuisineFilter';
 import FilterGroup from './FilterGroup';

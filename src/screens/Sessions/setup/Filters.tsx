@@ -8,7 +8,7 @@ import DisclosureRow from '../../../components/DisclosureRow';
 import Inset from '../../../components/Inset';
 import {describeFilters, NO_FILTERS} from '../../../entities/setup/filters';
 import type {SetupDraft} from '../../../entities/setup/SetupDraft';
-import {useUnits} from '../../../hooks/useMe';
+import {useUnits} from '../../../hooks/account/useMe';
 import {spacing} from '../../../styles/theme';
 import FilterFields from './FilterFields';
 

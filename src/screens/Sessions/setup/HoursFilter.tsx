@@ -1,11 +1,11 @@
 import {useMemo, type ReactElement} from 'react';
-import PickerRow from '../../../components/PickerRow';
-import Segments from '../../../components/Segments';
+import PickerRow from '../../../components/forms/PickerRow';
+import Segments from '../../../components/forms/Segments';
 import {choicesOf} from '../../../entities/Choice';
 import {FILTER_TITLES} from '../../../entities/setup/filters';
 import {nameOfOtherZone, openAtChoices, suggestOpenAt} from '../../../entities/setup/openAt';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import {useNow} from '../../../hooks/useNow';
-import {useSetupField} from '../../../hooks/useSetupField';
 import FilterGroup from './FilterGroup';
 
 interface Props {

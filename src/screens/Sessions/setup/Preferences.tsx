@@ -2,14 +2,14 @@ import {countCodePoints, limits, type Sort} from '@noshnod/contract';
 import type {ReactElement} from 'react';
 import {useFormContext, useWatch} from 'react-hook-form';
 import {StyleSheet} from 'react-native';
-import FormField from '../../../components/FormField';
+import FormField from '../../../components/forms/FormField';
+import PickerRow from '../../../components/forms/PickerRow';
+import SwitchRow from '../../../components/forms/SwitchRow';
 import Inset from '../../../components/Inset';
-import PickerRow from '../../../components/PickerRow';
-import SwitchRow from '../../../components/SwitchRow';
 import {choicesOf} from '../../../entities/Choice';
-import {MEAL_NAMES} from '../../../entities/placeWords';
+import {MEAL_NAMES} from '../../../entities/places/placeWords';
 import type {SetupDraft} from '../../../entities/setup/SetupDraft';
-import {useSetupField} from '../../../hooks/useSetupField';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

@@ -7,9 +7,9 @@ import Inset from '../../../components/Inset';
 import Text from '../../../components/Text';
 import {stepRadius} from '../../../entities/setup/distances';
 import {formatDistance} from '../../../entities/units';
+import {useUnits} from '../../../hooks/account/useMe';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import {useColors} from '../../../hooks/useColors';
-import {useUnits} from '../../../hooks/useMe';
-import {useSetupField} from '../../../hooks/useSetupField';
 import {spacing, TOUCH_TARGET} from '../../../styles/theme';
 
 const THUMB_TOUCH_SIZE = {width: TOUCH_TARGET, height: TOUCH_TARGET};

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
 import {FormProvider} from 'react-hook-form';
-import FormScreen from '../../../components/FormScreen';
 import HintBox from '../../../components/HintBox';
 import Inset from '../../../components/Inset';
+import FormScreen from '../../../components/shell/FormScreen';
 import type {ScreenParams} from '../../../definitions/Screens';
 import type {SetupDraft} from '../../../entities/setup/SetupDraft';
-import {useSetupForm} from '../../../hooks/useSetupForm';
+import {useSetupForm} from '../../../hooks/setup/useSetupForm';
 import AreaFields from './AreaFields';
 import Filters from './Filters';
 import Preferences from './Preferences';

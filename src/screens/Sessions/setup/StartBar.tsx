@@ -6,10 +6,10 @@ import HintBox from '../../../components/HintBox';
 import Text from '../../../components/Text';
 import {warnOfAbsentCuisines} from '../../../entities/setup/cuisineChoices';
 import {countOf} from '../../../entities/wording';
+import type {LivePreview} from '../../../hooks/setup/useDeckPreview';
+import {useSetupField} from '../../../hooks/setup/useSetupField';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
 import {useIsOffline} from '../../../hooks/useConnection';
-import type {LivePreview} from '../../../hooks/useDeckPreview';
-import {useSetupField} from '../../../hooks/useSetupField';
 import {spacing} from '../../../styles/theme';
 import EmptyDeckHint from './EmptyDeckHint';
 

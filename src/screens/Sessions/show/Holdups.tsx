@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 import ListRow from '../../../components/ListRow';
-import {awaited, canTakeOver, droppable} from '../../../entities/absences';
-import {namesOf} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
+import {awaited, canTakeOver, droppable} from '../../../entities/session/absences';
+import {namesOf} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useRosterActions} from '../../../hooks/session/useRosterActions';
 import {useNow} from '../../../hooks/useNow';
-import {useRosterActions} from '../../../hooks/useRosterActions';
 
 interface Props {
     view: SessionView;

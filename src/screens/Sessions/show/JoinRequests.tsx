@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
-import {namesOf} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
+import {namesOf} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
+import {useRosterActions} from '../../../hooks/session/useRosterActions';
 import {useAnnouncement} from '../../../hooks/useAnnouncement';
-import {useRosterActions} from '../../../hooks/useRosterActions';
 import NoticeBar from './NoticeBar';
 
 interface Props {

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
-import {decidedPlace} from '../../../entities/outcome';
-import {isActiveHost, isDropped} from '../../../entities/roster';
-import type {SessionView} from '../../../entities/SessionView';
+import {decidedPlace} from '../../../entities/session/outcome';
+import {isActiveHost, isDropped} from '../../../entities/session/roster';
+import type {SessionView} from '../../../entities/session/SessionView';
 import {useNavigation} from '../../../hooks/useNavigation';
 import JoinRequests from './JoinRequests';
 import NoticeBar from './NoticeBar';

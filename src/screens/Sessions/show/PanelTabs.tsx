@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {SessionPanel} from '../../../definitions/Screens';
-import {unreadCount} from '../../../entities/chat';
-import type {SessionView} from '../../../entities/SessionView';
+import {unreadCount} from '../../../entities/chat/messages';
+import type {SessionView} from '../../../entities/session/SessionView';
 import PanelTab from './PanelTab';
 
 interface Props {

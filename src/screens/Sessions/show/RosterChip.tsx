@@ -3,7 +3,7 @@ import {memo, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import Avatar from '../../../components/Avatar';
 import Text from '../../../components/Text';
-import {STANDING_NAMES, type Standing} from '../../../entities/absences';
+import {STANDING_NAMES, type Standing} from '../../../entities/session/absences';
 import {spacing} from '../../../styles/theme';
 
 interface Props {

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import EmptyState from '../../../components/EmptyState';
-import ScrollScreen from '../../../components/ScrollScreen';
+import ScrollScreen from '../../../components/shell/ScrollScreen';
 import Spinner from '../../../components/Spinner';
+import {useSession} from '../../../hooks/session/useSession';
 import {useIsOffline} from '../../../hooks/useConnection';
-import {useSession} from '../../../hooks/useSession';
 import Denied from './Denied';
 
 interface Props {

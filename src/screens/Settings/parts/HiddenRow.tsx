@@ -1,6 +1,6 @@
 import type {RouteReply} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import PlaceRow from '../../../components/PlaceRow';
+import PlaceRow from '../../../components/places/PlaceRow';
 import {useApiAction} from '../../../hooks/useApi';
 import {useApp} from '../../../hooks/useScreenContext';
 

@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
+import SwitchRow from '../../../components/forms/SwitchRow';
 import Inset from '../../../components/Inset';
 import PermissionNotice from '../../../components/PermissionNotice';
-import SwitchRow from '../../../components/SwitchRow';
+import {usePreference} from '../../../hooks/account/usePreference';
 import {usePermission} from '../../../hooks/usePermission';
-import {usePreference} from '../../../hooks/usePreference';
 import {useDevice} from '../../../hooks/useScreenContext';
 import {askPermission} from '../../../services/permissions';
 

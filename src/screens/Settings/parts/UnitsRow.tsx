@@ -1,9 +1,9 @@
 import type {Units} from '@noshnod/contract';
 import type {ReactElement} from 'react';
-import PickerRow from '../../../components/PickerRow';
+import PickerRow from '../../../components/forms/PickerRow';
 import {choicesOf} from '../../../entities/Choice';
 import {unitsOfLocale} from '../../../entities/units';
-import {usePreference} from '../../../hooks/usePreference';
+import {usePreference} from '../../../hooks/account/usePreference';
 import {useDevice} from '../../../hooks/useScreenContext';
 
 const UNITS = choicesOf<Units>({km: 'Kilometers', mi: 'Miles'});
