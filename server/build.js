@@ -11,6 +11,4 @@ buildSync({
     platform: 'node',
     target: 'node20',
     sourcemap: true,
-    // TypeORM tells entities and migrations apart by their class names.
-    keepNames: true,
 });

@@ -2,6 +2,7 @@ import type {SessionEvent, Total} from '@noshnod/contract';
 import isEqual from 'lodash/isEqual';
 import {ledgerOf, seatOf, type SessionState} from '../../rules/session/SessionState';
 import {droppableAt, progressOf, takeOverAt} from '../../rules/session/standing';
+import {changedSwipes} from './changedSwipes';
 import {toInstant} from './instants';
 import {blur, toDeadlines, toDecision, toParticipant, toRoster, toSwipe, toTotal} from './sharedParts';
 
@@ -13,16 +14,12 @@ interface Viewer {
 type Comparison = (before: SessionState, after: SessionState, viewer: Viewer) => SessionEvent[];
 
 const ownSwipes: Comparison = (before, after, {userId}) => {
-    const known = ledgerOf(before, userId).swipes;
-    // Of the swipes already sent, only the last can have been undone since.
-    const first = Math.max(0, known.length - 1);
     const events: SessionEvent[] = [];
-    for (const [offset, swipe] of ledgerOf(after, userId).swipes.slice(first).entries()) {
-        const sent = known[first + offset];
-        if (!sent) {
+    for (const {swipe, isNew} of changedSwipes(ledgerOf(before, userId), ledgerOf(after, userId))) {
+        if (isNew) {
             events.push({type: 'swipe.recorded', swipe: toSwipe(swipe)});
         }
-        if (swipe.undoClientId && !sent?.undoClientId) {
+        if (swipe.undoClientId) {
             events.push({type: 'swipe.undone', swipeClientId: swipe.clientId});
         }
     }

@@ -1,5 +1,6 @@
 import differenceBy from 'lodash/differenceBy';
-import {ledgerOf, type Ledger, type SessionState, type SwipeRecord} from '../../rules/session/SessionState';
+import {ledgerOf, type SessionState, type SwipeRecord} from '../../rules/session/SessionState';
+import {changedSwipes} from './changedSwipes';
 import {toInstant} from './instants';
 
 export type RowKind =
@@ -27,45 +28,48 @@ const session: Comparison = (_before, after, emit) =>
         decisionDrawn: after.decision?.drawn ?? false,
     });
 
-const hidesOf = ({swipes}: Ledger): SwipeRecord[] => swipes.filter(swipe => swipe.hide && !swipe.undoClientId);
-
 const swipes: Comparison = (before, after, emit) => {
     const sessionId = after.id;
     for (const [userId, ledger] of after.ledgers) {
-        const stored = ledgerOf(before, userId);
-        if (stored.swipes === ledger.swipes) {
-            continue;
-        }
-        ledger.swipes.forEach((swipe, position) => {
-            if (swipe !== stored.swipes[position]) {
-                emit('swipe', {
-                    sessionId,
-                    userId,
-                    position,
-                    ...swipe,
-                    createdAt: toInstant(swipe.createdAt),
-                    undone: swipe.undoClientId !== null,
-                });
+        const hides: Record<string, SwipeRecord> = {};
+        for (const {position, swipe} of changedSwipes(ledgerOf(before, userId), ledger)) {
+            const {clientId, restaurantId, decision, hide, createdAt, undoClientId} = swipe;
+            const undone = undoClientId !== null;
+            emit('swipe', {
+                sessionId,
+                userId,
+                position,
+                clientId,
+                restaurantId,
+                decision,
+                hide,
+                createdAt: toInstant(createdAt),
+                undone,
+                undoClientId,
+            });
+            if (hide) {
+                hides[restaurantId] = swipe;
             }
-        });
-        const [hidden, hiding] = [hidesOf(stored), hidesOf(ledger)];
-        for (const {restaurantId, createdAt} of differenceBy(hiding, hidden, 'restaurantId')) {
-            emit('hide', {sessionId, userId, restaurantId, hiddenAt: toInstant(createdAt)});
         }
-        for (const {restaurantId} of differenceBy(hidden, hiding, 'restaurantId')) {
-            emit('unhide', {sessionId, userId, restaurantId});
+        // Only a place's last hide counts, because one statement cannot both delete and insert a row.
+        for (const {restaurantId, createdAt, undoClientId} of Object.values(hides)) {
+            emit(undoClientId ? 'unhide' : 'hide', {sessionId, userId, restaurantId, hiddenAt: toInstant(createdAt)});
         }
     }
 };
 
-const cards: Comparison = (before, {id: sessionId, cards: afterCards}, emit) =>
-    afterCards.forEach(({restaurantId, matchedAt}, order) => {
+const cards: Comparison = (before, after, emit) =>
+    after.cards.forEach((card, order) => {
         const stored = before.cards[order];
-        if (!stored) {
-            emit('candidate', {sessionId, restaurantId, order});
+        if (card === stored) {
+            return;
         }
-        if (matchedAt !== (stored?.matchedAt ?? null)) {
-            emit(matchedAt === null ? 'unmatch' : 'match', {sessionId, restaurantId, matchedAt: toInstant(matchedAt)});
+        const row = {sessionId: after.id, restaurantId: card.restaurantId};
+        if (!stored) {
+            emit('candidate', {...row, order});
+        }
+        if (card.matchedAt !== (stored?.matchedAt ?? null)) {
+            emit(card.matchedAt === null ? 'unmatch' : 'match', {...row, matchedAt: toInstant(card.matchedAt)});
         }
     });
 

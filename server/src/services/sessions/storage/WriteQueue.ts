@@ -4,6 +4,8 @@ import type {Change, Order} from './planChange';
 
 // While the database works on one commit, the server prepares the next.
 export const COMMITS_AT_ONCE = 2;
+// If one commit took everyone's orders, the phones, the server and the database would only work by turns.
+const ORDERS_PER_COMMIT = 100;
 // A commit's messages must all fit in the state that it stores.
 const ORDERS_PER_TURN = RECENT_MESSAGES;
 
@@ -51,16 +53,27 @@ export default class WriteQueue {
 
     private async commitWaiting(): Promise<void> {
         this.isScheduled = false;
-        const freeIds =
-            this.commits < COMMITS_AT_ONCE ? [...this.waiting.keys()].filter(id => !this.busyIds.has(id)) : [];
-        if (freeIds.length === 0) {
+        const turns = this.commits < COMMITS_AT_ONCE ? this.takeTurns() : [];
+        if (turns.length === 0) {
             return;
         }
-        const turns = freeIds.map(sessionId => this.takeTurn(sessionId));
         this.commits += 1;
+        this.schedule();
         await this.commit(turns).catch(error => turns.forEach(turn => turn.fail(error)));
         this.commits -= 1;
         this.schedule();
+    }
+
+    private takeTurns(): Turn[] {
+        const turns: Turn[] = [];
+        let room = ORDERS_PER_COMMIT;
+        for (const [sessionId, line] of this.waiting) {
+            if (room > 0 && !this.busyIds.has(sessionId)) {
+                room -= line.length;
+                turns.push(this.takeTurn(sessionId));
+            }
+        }
+        return turns;
     }
 
     private takeTurn(sessionId: string): Turn {
