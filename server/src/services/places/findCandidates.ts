@@ -48,12 +48,17 @@ function listCellMiddles([x, y, z]: Vector, radiusKm: number): Vector[] {
     return along(x).flatMap(cellX => along(y).flatMap(cellY => along(z).map((cellZ): Vector => [cellX, cellY, cellZ])));
 }
 
-async function findCells(db: DataSource, origin: Vector, radiusKm: number): Promise<Cell[]> {
+/** Changes with every import. */
+export async function readEdition(db: DataSource): Promise<string> {
     const [edition] = await db.query<[{id: string}]>('SELECT id FROM dataset_edition');
+    return edition.id;
+}
+
+async function findCells(db: DataSource, edition: string, origin: Vector, radiusKm: number): Promise<Cell[]> {
     const found: Cell[] = [];
     // One at a time, which leaves the pool's other connections to swipes.
     for (const middle of listCellMiddles(origin, radiusKm)) {
-        found.push(await cells.forceFetch(`${edition.id} ${middle}`, {context: () => loadCell(db, middle)}));
+        found.push(await cells.forceFetch(`${edition} ${middle}`, {context: () => loadCell(db, middle)}));
     }
     return found;
 }
@@ -69,13 +74,14 @@ async function findRatings(db: DataSource, origin: Vector, radiusKm: number): Pr
 /** Every place within a radius of at most 40 km, in no order. Without `withRatings`, all of them seem unrated. */
 export async function findCandidates(
     db: DataSource,
+    edition: string,
     center: Point,
     radiusKm: number,
     {withRatings}: {withRatings: boolean},
 ): Promise<Candidate[]> {
     const origin = toVector(center);
     const [nearbyCells, ratings] = await Promise.all([
-        findCells(db, origin, radiusKm),
+        findCells(db, edition, origin, radiusKm),
         withRatings ? findRatings(db, origin, radiusKm) : undefined,
     ]);
     await takeTurn();

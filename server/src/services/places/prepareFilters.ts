@@ -27,8 +27,12 @@ async function listRecentChains({db}: Context, groupId: string, now: Date): Prom
 }
 
 /** `groupId` is null for a search that belongs to no group. */
-export async function prepareFilters(context: Context, groupId: string | null, search: DeckSearch): Promise<Filter[]> {
-    const now = context.clock.now();
+export async function prepareFilters(
+    context: Context,
+    groupId: string | null,
+    search: DeckSearch,
+    now: Date,
+): Promise<Filter[]> {
     checkOpenAt(search, now);
     const recentChains = search.somewhereNew && groupId ? await listRecentChains(context, groupId, now) : [];
     return listFilters(search, now, new Set(recentChains));

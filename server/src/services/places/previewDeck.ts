@@ -7,8 +7,9 @@ import {requireMember} from '../access';
 import type {Context} from '../Context';
 import {chooseCandidates} from './chooseCandidates';
 import {describeCoverageGap} from './coverage';
-import {findCandidates} from './findCandidates';
+import {findCandidates, readEdition} from './findCandidates';
 import {prepareFilters} from './prepareFilters';
+import {recallOrChoose} from './recentChoices';
 
 type CountCards = (filters: readonly Filter[]) => Promise<number>;
 
@@ -48,11 +49,15 @@ export async function previewDeck(
     const {db} = context;
     await requireMember(db.manager, groupId, userId);
     const center = centerOf(search);
-    const filters = await prepareFilters(context, groupId, search);
-    const candidates = await findCandidates(db, center, search.radiusKm, {withRatings: true});
+    const now = context.clock.now();
+    const filters = await prepareFilters(context, groupId, search, now);
+    const edition = await readEdition(db);
+    const candidates = await findCandidates(db, edition, center, search.radiusKm, {withRatings: true});
     const isCovered = candidates.length > 0;
     const countCards: CountCards = async applied => (await chooseCandidates(candidates, applied, search)).length;
-    const count = await countCards(filters);
+    const {length: count} = await recallOrChoose(edition, search, now, () =>
+        chooseCandidates(candidates, filters, search),
+    );
     return {
         ...takeCensus(candidates.filter(({distanceKm}) => distanceKm <= (search.maxDistanceKm ?? Infinity))),
         count,
