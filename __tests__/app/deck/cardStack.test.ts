@@ -1,4 +1,4 @@
-import {decisionOfRelease, stackedCards} from '../../../src/entities/session/cardStack';
+import {decisionOfRelease, movedCards, stackedCards} from '../../../src/entities/session/cardStack';
 
 test.each([
     ['a slow drag far to the right', 120, 0, 'like'],
@@ -24,4 +24,17 @@ test('a swipe keeps the order of the cards that are drawn, so none jumps over an
     expect(after()).toEqual(['b beneath', 'a top']);
     expect(after('like')).toEqual(['c beneath', 'b top', 'a like']);
     expect(after('like', 'pass', 'like')).toEqual(['e beneath', 'd top', 'c like', 'b pass']);
+});
+
+test('a swipe first only moves the cards that are drawn, though the top card is never left out', () => {
+    const stack = positions => Object.entries(positions).map(([id, position]) => ({place: {id}, position}));
+    const drawn = stack({d: 'beneath', c: 'top', b: 'like', a: 'pass'});
+    expect(movedCards(drawn, stack({e: 'beneath', d: 'top', c: 'pass', b: 'like'}))).toEqual(
+        stack({d: 'top', c: 'pass', b: 'like', a: 'pass'}),
+    );
+    expect(movedCards(drawn, stack({f: 'beneath', e: 'top', d: 'like', c: 'pass'}))[0]).toEqual({
+        place: {id: 'e'},
+        position: 'top',
+    });
+    expect(movedCards(drawn, drawn)).toEqual(drawn);
 });

@@ -29,6 +29,19 @@ export function stackedCards({
     return [...stacked(cards[1], 'beneath'), ...stacked(cards[0], 'top'), ...swiped.reverse()];
 }
 
+/**
+ * The cards already drawn, at their wanted positions. Drawing the new card beneath and removing the oldest swiped one
+ * are the slow parts of a swipe, so they wait until `drawn` catches up.
+ */
+export function movedCards(drawn: StackedCard[], wanted: StackedCard[]): StackedCard[] {
+    const isIn = (stack: StackedCard[], {place}: StackedCard): boolean =>
+        stack.some(card => card.place.id === place.id);
+    return [
+        ...wanted.filter(card => card.position !== 'beneath' || isIn(drawn, card)),
+        ...drawn.filter(card => (card.position === 'like' || card.position === 'pass') && !isIn(wanted, card)),
+    ];
+}
+
 /** How far a slow drag must go to decide a card, in points. */
 export const DECIDING_DISTANCE = 96;
 const SHORTEST_FLICK = 24;

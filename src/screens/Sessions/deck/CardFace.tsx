@@ -25,7 +25,9 @@ export default memo(function CardFace({place, plannedAt, actions, motion}: Props
     return (
         <GestureDetector gesture={gesture} touchAction="pan-y">
             <View collapsable={false} style={styles.face}>
-                <PlaceCard place={place} plannedAt={plannedAt} minPictureHeight={80} mostNameLines={2} />
+                <View style={styles.content}>
+                    <PlaceCard place={place} plannedAt={plannedAt} minPictureHeight={80} mostNameLines={2} />
+                </View>
                 <Stamp decision="like" cardX={motion.x} />
                 <Stamp decision="pass" cardX={motion.x} />
             </View>
@@ -35,4 +37,6 @@ export default memo(function CardFace({place, plannedAt, actions, motion}: Props
 
 const styles = StyleSheet.create({
     face: {flexGrow: 1},
+    // A touch need not be tested against every shape of the illustration.
+    content: {flexGrow: 1, pointerEvents: 'none'},
 });

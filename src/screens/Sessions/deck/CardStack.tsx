@@ -1,9 +1,10 @@
-import {useDeferredValue, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {stackedCards} from '../../../entities/session/cardStack';
+import {movedCards, stackedCards} from '../../../entities/session/cardStack';
 import type {SessionView} from '../../../entities/session/SessionView';
 import {useCardAccessibility} from '../../../hooks/session/useCardAccessibility';
 import type {DeckActions} from '../../../hooks/session/useDeck';
+import {useSession} from '../../../hooks/session/useSession';
 import {spacing} from '../../../styles/theme';
 import Card from './Card';
 
@@ -15,17 +16,15 @@ interface Props {
 export default function CardStack({view, actions}: Props): ReactElement {
     const {cards, session} = view;
     const accessibility = useCardAccessibility(cards[0], session.openAt, actions);
-    // Drawing the new card beneath is the slow part of a swipe, so it waits until the new top card takes input.
-    const drawn = useDeferredValue(cards).slice(0, 2);
+    // `view` lags behind, but the cards must move at once.
+    const latest = useSession(session.id).view ?? view;
     // A wider window, as on a phone that unfolds, would show the swiped cards. The key lays them out again.
     const {width} = useWindowDimensions();
     return (
         <View key={width} {...accessibility} style={[styles.stack, cards.length === 0 && styles.spent]}>
-            {stackedCards(view)
-                .filter(({place, position}) => position !== 'beneath' || drawn.includes(place))
-                .map(card => (
-                    <Card key={card.place.id} {...card} plannedAt={session.openAt} actions={actions} />
-                ))}
+            {movedCards(stackedCards(view), stackedCards(latest)).map(card => (
+                <Card key={card.place.id} {...card} plannedAt={session.openAt} actions={actions} />
+            ))}
         </View>
     );
 }
