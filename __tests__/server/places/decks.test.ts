@@ -86,6 +86,16 @@ describe('filters', () => {
         expect(await namesIn({openNow: true})).toEqual(['Late', 'Unreadable', 'Unknown']);
     });
 
+    test('a repeated search follows the clock and the dataset', async () => {
+        await insert([{name: 'Last call', openingHours: '18:00-03:05'}]);
+        expect(await namesIn({openNow: true})).toEqual(['Last call']);
+        await insert([{name: 'Newcomer', openingHours: '24/7'}]);
+        expect(await namesIn({openNow: true})).toEqual(['Last call', 'Newcomer']);
+        server.clock.advance(5 * 60_000);
+        expect(await namesIn({openNow: true})).toEqual(['Newcomer']);
+        server.clock.advance(-5 * 60_000);
+    });
+
     test('"Open at" replaces open now', async () => {
         await insert([
             {name: 'Dinner', openingHours: '17:00-22:00'},
