@@ -3,6 +3,7 @@ import Switchboard from './realtime/Switchboard';
 import {createProviderKeys} from './services/accounts/createProviderKeys';
 import type {Context, PushSender} from './services/Context';
 import {createLimiters} from './services/limits/createLimiters';
+import {createAudienceLoader} from './services/notifications/createAudienceLoader';
 import {announceChange} from './services/sessions/announceChange';
 import SessionCache from './services/sessions/storage/SessionCache';
 import SessionWriter from './services/sessions/storage/SessionWriter';
@@ -72,6 +73,7 @@ export default async function openContext({
             },
         }),
         pushSender: createPushSender({db, connections}),
+        audiences: createAudienceLoader(db),
         limiters: createLimiters(db, settings),
         providerKeys: createProviderKeys(),
     };

@@ -6,6 +6,7 @@ import type BackgroundTasks from '../utils/scheduling/BackgroundTasks';
 import type {Settings} from '../utils/settings';
 import type {ProviderKeys} from './accounts/createProviderKeys';
 import type {Limiters} from './limits/createLimiters';
+import type {AudienceLoader} from './notifications/createAudienceLoader';
 import type SessionCache from './sessions/storage/SessionCache';
 import type SessionWriter from './sessions/storage/SessionWriter';
 
@@ -29,6 +30,7 @@ export interface Context {
     log: Logger;
     connections: Connections;
     pushSender: PushSender;
+    audiences: AudienceLoader;
     sessions: SessionCache;
     writer: SessionWriter;
     tasks: BackgroundTasks;

@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import groupBy from 'lodash/groupBy';
 import type Device from '../../entities/Device';
 import type {Context, PushSender} from '../Context';
 
@@ -10,7 +11,8 @@ export default function createSocketPushSender({db, connections}: Pick<Context, 
             const devices = await db.query<Device[]>('SELECT "userId", token FROM devices WHERE "userId" = ANY($1)', [
                 userIds,
             ]);
-            return userIds.map(id => devices.filter(({userId}) => userId === id).map(({token}) => token));
+            const byUser = groupBy(devices, 'userId');
+            return userIds.map(id => byUser[id]?.map(({token}) => token) ?? []);
         },
         {cache: false},
     );

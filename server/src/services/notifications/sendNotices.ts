@@ -1,32 +1,27 @@
 import type {Notice} from '../../rules/session/notices';
-import {pushesFor, type PushNames, type Recipient} from '../../rules/session/pushes';
+import {pushesFor} from '../../rules/session/pushes';
 import {participantIdsOf, type SessionState} from '../../rules/session/SessionState';
 import type {Context} from '../Context';
 
-const SQL = `
-    SELECT name AS "groupName",
-        (SELECT json_object_agg(id, "displayName") FROM users WHERE id = ANY($2)) AS people,
-        (SELECT coalesce(json_object_agg(id, name), '{}') FROM restaurants WHERE id = ANY($3)) AS places,
-        (SELECT coalesce(json_agg(recipient), '[]') FROM (
-            SELECT id, ARRAY(SELECT "blockedId" FROM blocks WHERE "blockerId" = users.id) AS "blockedIds"
-            FROM users WHERE id = ANY($2) AND "pushEnabled"
-        ) AS recipient) AS recipients
-    FROM groups WHERE id = $1`;
-
 export async function sendNotices(
-    {db, pushSender}: Context,
+    {audiences, pushSender}: Context,
     state: SessionState,
     notices: readonly Notice[],
 ): Promise<void> {
-    const [audience] = await db.query<(PushNames & {recipients: Recipient[]})[]>(SQL, [
-        state.groupId,
-        participantIdsOf(state),
-        notices.flatMap(notice => ('restaurantId' in notice ? notice.restaurantId : [])),
-    ]);
-    const sent = audience?.recipients.flatMap(recipient =>
-        pushesFor(recipient, notices, audience).map(({kind, title, body}) =>
-            pushSender.send(recipient.id, title, body, {kind, groupId: state.groupId, sessionId: state.id}),
-        ),
-    );
-    await Promise.all(sent ?? []);
+    const {id: sessionId, groupId} = state;
+    const userIds = participantIdsOf(state);
+    const restaurantIds = notices.flatMap(notice => ('restaurantId' in notice ? notice.restaurantId : []));
+    const {groups, people, places, recipients} = await audiences.load({groupId, userIds, restaurantIds});
+    const groupName = groups[groupId];
+    if (groupName === undefined) {
+        return;
+    }
+    const sent = userIds
+        .flatMap(userId => recipients[userId] ?? [])
+        .flatMap(recipient =>
+            pushesFor(recipient, notices, {groupName, people, places}).map(({kind, title, body}) =>
+                pushSender.send(recipient.id, title, body, {kind, groupId, sessionId}),
+            ),
+        );
+    await Promise.all(sent);
 }
