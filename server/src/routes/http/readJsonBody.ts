@@ -8,6 +8,16 @@ const [QUOTE, BACKSLASH, OPEN_BRACE, OPEN_BRACKET, CLOSE_BRACE, CLOSE_BRACKET] =
 
 export const tooLarge = (): Refusal => new Refusal('too_large', 'That is too large to send. Try something smaller.');
 
+function endOfString(body: Buffer, start: number): number {
+    // A photo is megabytes without an escaped quote, which a native search crosses far faster than the loop.
+    const firstQuote = body.indexOf('"', start + 1);
+    let at = firstQuote > 0 && body[firstQuote - 1] !== BACKSLASH ? firstQuote : start + 1;
+    while (at < body.length && body[at] !== QUOTE) {
+        at += body[at] === BACKSLASH ? 2 : 1;
+    }
+    return at;
+}
+
 /** JSON.parse cannot be interrupted. One long string is quick for it, but megabytes of structure stall the server. */
 function checkStructure(body: Buffer): void {
     let depth = 0;
@@ -15,9 +25,7 @@ function checkStructure(body: Buffer): void {
     for (let at = 0; at < body.length; at++) {
         const byte = body[at];
         if (byte === QUOTE) {
-            do {
-                at += body[at] === BACKSLASH ? 2 : 1;
-            } while (at < body.length && body[at] !== QUOTE);
+            at = endOfString(body, at);
         } else if (byte === OPEN_BRACE || byte === OPEN_BRACKET) {
             depth++;
         } else if (byte === CLOSE_BRACE || byte === CLOSE_BRACKET) {
